@@ -1,0 +1,81 @@
+import {
+  type Frame,
+  getArea,
+  getCenterY,
+  getHorizontalOverlap,
+  getIntersectionArea,
+  getVerticalOverlap,
+} from './geometry';
+
+/** One line of recognized text, with its frame in image pixels. */
+export type RecognizedLine = { text: string; frame: Frame };
+
+type Row = { lines: RecognizedLine[]; firstFrame: Frame; lastFrame: Frame };
+
+const MIN_ROW_OVERLAP_RATIO = 0.4;
+const MAX_HORIZONTAL_OVERLAP_RATIO = 0.5;
+const MAX_MASKED_AREA_RATIO = 0.5;
+
+/** Returns the fraction of the lower height that two frames share, or 0 when they are stacked. */
+function getRowOverlapRatio(first: Frame, second: Frame): number {
+  const isStacked =
+    getHorizontalOverlap(first, second) >
+    Math.min(first.width, second.width) * MAX_HORIZONTAL_OVERLAP_RATIO;
+  return isStacked ? 0 : getVerticalOverlap(first, second) / Math.min(first.height, second.height);
+}
+
+function findRowToExtend(rows: readonly Row[], frame: Frame): Row | undefined {
+  let bestRow: Row | undefined;
+  let bestRatio = MIN_ROW_OVERLAP_RATIO;
+  for (const row of rows) {
+    const ratio = getRowOverlapRatio(row.lastFrame, frame);
+    if (ratio > bestRatio) {
+      bestRow = row;
+      bestRatio = ratio;
+    }
+  }
+  return bestRow;
+}
+
+/**
+ * Returns rows from top to bottom, each ordered from left to right. A line is compared with its
+ * left neighbour only, so a row can drift vertically across a skewed photo.
+ */
+export function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
+  const rows: Row[] = [];
+  for (const line of [...lines].sort((first, second) => first.frame.left - second.frame.left)) {
+    const row = findRowToExtend(rows, line.frame);
+    if (row) {
+      row.lines.push(line);
+      row.lastFrame = line.frame;
+    } else {
+      rows.push({ lines: [line], firstFrame: line.frame, lastFrame: line.frame });
+    }
+  }
+  return rows
+    .sort((first, second) => getCenterY(first.firstFrame) - getCenterY(second.firstFrame))
+    .map((row) => row.lines);
+}
+
+/** Orders the lines of one column from top to bottom, then from left to right. */
+export function sortLinesInReadingOrder(lines: readonly RecognizedLine[]): RecognizedLine[] {
+  return groupLinesIntoRows(lines).flat();
+}
+
+/** Returns the text in reading order, with a space within a row and a newline between rows. */
+export function joinRecognizedLines(lines: readonly RecognizedLine[]): string {
+  return groupLinesIntoRows(lines.filter((line) => line.text.trim() !== ''))
+    .map((row) => row.map((line) => line.text.trim()).join(' '))
+    .join('\n');
+}
+
+/** Drops the lines that lie mostly under `masks`, which are in the pixel space of the lines. */
+export function excludeMaskedLines(
+  lines: readonly RecognizedLine[],
+  masks: readonly Frame[],
+): RecognizedLine[] {
+  return lines.filter(({ frame }) => {
+    const maskedArea = masks.reduce((sum, mask) => sum + getIntersectionArea(frame, mask), 0);
+    return maskedArea <= getArea(frame) * MAX_MASKED_AREA_RATIO;
+  });
+}
