@@ -1,0 +1,1 @@
+"""Development entry points and fakes. The `errata` package never imports them."""

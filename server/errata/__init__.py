@@ -1,0 +1,1 @@
+"""Errata's API: sign-in, subscriptions, AI analysis and sync."""

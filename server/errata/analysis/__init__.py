@@ -1,0 +1,1 @@
+"""Mistake analyses and weak-point summaries from a language model."""

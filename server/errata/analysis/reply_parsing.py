@@ -1,0 +1,50 @@
+"""Extracts the JSON object from the text that a model generated."""
+
+import json
+import re
+
+# Matches a JSON escape, or else a lone backslash. `\frac`, `\times` and `\neq` are valid JSON
+# too, but would decode to a control character and the remainder of the TeX command.
+BACKSLASH_PATTERN = re.compile(
+    r"""
+    (?P<json_escape> \\ (?:
+        ["\\/]
+      | u[0-9a-fA-F]{4}
+      | [bfrt] (?![a-z])
+      | n (?! (?:abla|cong|e[gq]|earrow|ewline|exists|[gl]eq|gtr|less|mid|ot|otin|parallel
+                |(?:left|right)arrow|sim|su[bp]seteq) (?![a-z]) )
+          # A line can begin with e, i or u, so `\ne`, `\ni` and `\nu` need a closing dollar sign.
+          (?! [eiu] (?![a-z]) [^$"]* (?<!\s) \$ (?!\$) )
+    ))
+    | \\
+    """,
+    re.VERBOSE,
+)
+OBJECT_START_PATTERN = re.compile(r'\{\s*"')
+
+
+def extract_json_object(content: str) -> object:
+    """Return the last top-level JSON object in `content`, or raise ValueError if it has none."""
+    text = _escape_tex_commands(_remove_reasoning(content))
+    # strict=False accepts a literal newline inside a string.
+    decoder = json.JSONDecoder(strict=False)
+    last_object = None
+    index = 0
+    while match := OBJECT_START_PATTERN.search(text, index):
+        try:
+            last_object, index = decoder.raw_decode(text, match.start())
+        except json.JSONDecodeError:
+            # An earlier object is a draft, and no substitute for a truncated final one.
+            last_object, index = None, match.end()
+    if last_object is None:
+        raise ValueError("content does not end with a complete JSON object")
+    return last_object
+
+
+def _remove_reasoning(content: str) -> str:
+    # Some chat templates put the opening tag in the prompt, and truncation drops the closing tag.
+    return content.rpartition("</think>")[2].partition("<think>")[0]
+
+
+def _escape_tex_commands(text: str) -> str:
+    return BACKSLASH_PATTERN.sub(lambda match: match["json_escape"] or r"\\", text)

@@ -1,0 +1,14 @@
+"""The base class of request and response bodies."""
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class CamelCaseModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        str_strip_whitespace=True,
+        use_attribute_docstrings=True,
+    )

@@ -1,0 +1,1 @@
+"""App Store subscriptions and the entitlement that they grant."""

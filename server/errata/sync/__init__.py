@@ -1,0 +1,1 @@
+"""Per-user storage of the app's sync files."""

@@ -1,0 +1,54 @@
+"""Who may upload a file, and how large it may be."""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar
+from uuid import UUID
+
+from flask import request
+from werkzeug.datastructures import FileStorage
+
+from errata.auth.sessions import get_current_user_id
+from errata.database import release_connection
+from errata.errors import ApiError, ErrorCode
+from errata.subscriptions.entitlements import EntitlementRequiredError, find_subscription
+from errata.sync.schemas import FilePath
+from errata.sync.storage import find_version
+
+MAX_FILE_BYTES = 10 * 1024**2
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+ERASURE_KIND = "erasure"
+
+P = ParamSpec("P")
+R = TypeVar("R")
+
+
+def authorize_upload(view: Callable[P, R]) -> Callable[P, R]:
+    """Decorate `view` to respond with 402 before reading the body, or else accept a large one."""
+
+    @wraps(view)
+    def check_upload(*args: P.args, **kwargs: P.kwargs) -> R:
+        kind = FilePath.model_validate(request.view_args).kind
+        if not _can_upload(get_current_user_id(), kind):
+            raise EntitlementRequiredError
+        release_connection()
+        request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+        return view(*args, **kwargs)
+
+    return check_upload
+
+
+def read_upload(file: FileStorage) -> bytes:
+    content = file.stream.read()
+    if len(content) > MAX_FILE_BYTES:
+        message = f"file must be at most {MAX_FILE_BYTES} bytes, got {len(content)}"
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
+    return content
+
+
+def _can_upload(user_id: UUID, kind: str) -> bool:
+    subscription = find_subscription(user_id)
+    if kind == ERASURE_KIND:
+        # Erasing must work after the subscription has lapsed or moved to another account.
+        return subscription is not None or find_version(user_id) is not None
+    return subscription is not None and subscription.is_active
