@@ -1,0 +1,58 @@
+import { liteAdaptor } from 'mathjax-full/js/adaptors/liteAdaptor';
+import { RegisterHTMLHandler } from 'mathjax-full/js/handlers/html';
+import { TeX } from 'mathjax-full/js/input/tex';
+import 'mathjax-full/js/input/tex/ams/AmsConfiguration';
+import 'mathjax-full/js/input/tex/boldsymbol/BoldsymbolConfiguration';
+import 'mathjax-full/js/input/tex/cancel/CancelConfiguration';
+import 'mathjax-full/js/input/tex/configmacros/ConfigMacrosConfiguration';
+import 'mathjax-full/js/input/tex/mhchem/MhchemConfiguration';
+import 'mathjax-full/js/input/tex/textmacros/TextMacrosConfiguration';
+import { mathjax } from 'mathjax-full/js/mathjax';
+import { SVG } from 'mathjax-full/js/output/svg';
+
+import { createStandaloneSvg, type RenderedFormula } from './formulaSvg';
+
+/** Commands of the base and ams packages that set raw attributes or outlive their formula. */
+const UNSUPPORTED_COMMAND = /\\(?:mmlToken|DeclareMathOperator)/;
+
+RegisterHTMLHandler(liteAdaptor({ cjkCharWidth: 0.9, unknownCharWidth: 0.5 }));
+
+const mathDocument = mathjax.document('', {
+  InputJax: new TeX({
+    packages: ['base', 'ams', 'boldsymbol', 'cancel', 'configmacros', 'mhchem', 'textmacros'],
+    macros: {
+      degree: '{}^\\circ',
+      // The built-in arrow is rotated, and `createStandaloneSvg` only translates and scales.
+      cancelto: ['{\\cancel{#2}}^{#1}', 2],
+      // A fixed color would be illegible in one of the two appearances.
+      color: ['', 1],
+      textcolor: ['{#2}', 2],
+      // Built-in labels persist between formulas, and built-in tags need the page width.
+      label: ['', 1],
+      tag: ['\\qquad\\text{(#1)}', 1],
+    },
+    maxMacros: 1000,
+    formatError: (_inputJax: unknown, error: unknown) => {
+      throw error;
+    },
+  }),
+  OutputJax: new SVG({ fontCache: 'none' }),
+});
+
+/** Typesets `tex`, or returns null if it is invalid. Use `renderFormula`, which defers this module. */
+export function convertTexToSvg(tex: string, isDisplay: boolean): RenderedFormula | null {
+  if (UNSUPPORTED_COMMAND.test(tex)) return null;
+  try {
+    const container = mathDocument.convert(normalizeTex(tex), { display: isDisplay });
+    return createStandaloneSvg(container.children[0]);
+  } catch {
+    return null;
+  }
+}
+
+/** Reads `%` as a percent sign, not a comment, `___` as a blank and a bare `\\` as a line break. */
+function normalizeTex(tex: string): string {
+  const escapedTex = tex.replace(/\\?%/g, '\\%').replace(/(?:\\?_){2,}/g, '\\underline{\\qquad}');
+  const hasBareLineBreak = tex.includes('\\\\') && !tex.includes('\\begin');
+  return hasBareLineBreak ? `\\displaylines{${escapedTex}}` : escapedTex;
+}
