@@ -12,6 +12,7 @@ test.each([
   ['$a_{n+1} = 10^{-3}$', 'aₙ₊₁ = 10⁻³'],
   ['$e^{a+b} v_{\\text{max}}$', 'e^(a+b) v_max'],
   ['$x_\\mathrm{max}$', 'x_max'],
+  ['$A\\xrightarrow{k}B$', 'A →(k) B'],
   ['$90^\\circ$', '90°'],
   ['$\\sin x + \\cos^2 x$', 'sin x + cos² x'],
   ['$a\\sin\\theta\\cos\\theta$', 'a sin θ cos θ'],

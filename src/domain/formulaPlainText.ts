@@ -106,6 +106,8 @@ function convertCommand(name: string, readArgument: ArgumentReader): string {
   }
   if (name.endsWith('binom')) return `C(${readArgument()}, ${readArgument()})`;
   if (name === 'sqrt') return `√${wrapOperand(readArgument())}\t`;
+  if (name === 'over') return '/';
+  if (name === 'xrightarrow') return ` →(${readArgument()}) `;
   if (name === 'pmod') return ` (mod ${readArgument()})`;
   if (STYLE_COMMAND.test(name)) return '';
   if (SPACING_COMMAND.test(name)) return ' ';
@@ -117,8 +119,13 @@ function convertCommand(name: string, readArgument: ArgumentReader): string {
 
 function convertScript(marker: '^' | '_', argument: string): string {
   const { plain, script } = SCRIPT_ALPHABETS[marker];
-  const characters = Array.from(argument.replace(/ /g, ''), (item) => script[plain.indexOf(item)]);
-  return characters.includes(undefined) ? marker + wrapOperand(argument) : characters.join('');
+  let converted = '';
+  for (const character of argument) {
+    if (character === ' ') continue;
+    if (!plain.includes(character)) return `${marker}${wrapOperand(argument)}\t`;
+    converted += script.charAt(plain.indexOf(character));
+  }
+  return converted;
 }
 
 /** Parenthesizes `operand` unless it is a single number, symbol or word. */

@@ -60,6 +60,7 @@ describe('parseFormulaSegments', () => {
     'A pen costs $3 and a book $12',
     'A pen costs $3 and a book 12$',
     '$5-$10',
+    'Tom has $20. 2 + 2 = 4 $ each',
     '$3 + $4 = $7',
     '$3 + $4 = $____',
     '$12 ÷ 4 = $?',

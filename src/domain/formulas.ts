@@ -22,6 +22,8 @@ const LEADING_AMOUNT = /^ ?\.?\d/;
 /** Matches `3 and a book`, `3 a day` and `3，求`, but not `2 ab + c`. */
 const AMOUNT_BEFORE_PROSE =
   /^ ?[\d.,]*\d[a-z]?(?:\/[a-z]+)?[.,;:!?)]*(?:\s+\p{L}{2,}[.,;:]?\s+(?![-+=<>^\\])|\s+\p{L} \p{L}{3}|\s*[\p{Lo}，。、；])/iu;
+/** Matches an amount that ends a sentence, the opener of another formula, or a blank line. */
+const FORMULA_INTERRUPTION = /^[\d.,]*\d[.?]\s|[^\\]\\\(|\n\s*\n/;
 const CJK_PROSE = /^[\p{Lo},;，。、；]+$/u;
 const BINARY_OPERATION = /[\p{L}\d)\]|'] ?[-+*/=<>≤≥≠×÷−] ?[-\p{L}\d([|]/u;
 /** Matches a lone operand between spaces, such as ` 2x `, ` ABC ` or ` f(x) `. */
@@ -118,7 +120,7 @@ function isInlineMath(content: string, textBefore: string, textAfter: string): b
     : /^\d/.test(textAfter);
 
   if (LEADING_AMOUNT.test(content) && (isCloserAnOpener || isCloserBeforeAmount)) return false;
-  if (AMOUNT_BEFORE_PROSE.test(content) || /[^\\]\\\(|\n\s*\n/.test(content)) return false;
+  if (AMOUNT_BEFORE_PROSE.test(content) || FORMULA_INTERRUPTION.test(content)) return false;
   if (TEX_SYNTAX.test(content)) return true;
 
   // Without TeX syntax, any sign of a price decides against a formula.

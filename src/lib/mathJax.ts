@@ -12,8 +12,11 @@ import { SVG } from 'mathjax-full/js/output/svg';
 
 import { createStandaloneSvg, type RenderedFormula } from './formulaSvg';
 
-/** Commands of the base and ams packages that set raw attributes or outlive their formula. */
-const UNSUPPORTED_COMMAND = /\\(?:mmlToken|DeclareMathOperator)/;
+/** Typesetting blocks the JS thread, for a time that grows faster than the length. */
+const MAX_TEX_LENGTH = 1000;
+/** Commands that set raw attributes, outlive their formula or allocate any number of columns. */
+const UNSUPPORTED_COMMAND =
+  /\\(?:mmlToken|DeclareMathOperator)|align(?:ed)?at\*?\s*\}[^{]*\{\s*\d{3}/;
 
 RegisterHTMLHandler(liteAdaptor({ cjkCharWidth: 0.9, unknownCharWidth: 0.5 }));
 
@@ -41,7 +44,7 @@ const mathDocument = mathjax.document('', {
 
 /** Typesets `tex`, or returns null if it is invalid. Use `renderFormula`, which defers this module. */
 export function convertTexToSvg(tex: string, isDisplay: boolean): RenderedFormula | null {
-  if (UNSUPPORTED_COMMAND.test(tex)) return null;
+  if (tex.length > MAX_TEX_LENGTH || UNSUPPORTED_COMMAND.test(tex)) return null;
   try {
     const container = mathDocument.convert(normalizeTex(tex), { display: isDisplay });
     return createStandaloneSvg(container.children[0]);

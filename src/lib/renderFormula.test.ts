@@ -26,6 +26,7 @@ test.each([
 test.each([
   '\\frac{1}',
   '\\unknown',
+  '\\begin{alignat}{1000000}a\\end{alignat}',
   '\\href{page}{x}',
   '\\require{html}',
   '\\def\\a{\\a}\\a',
@@ -33,6 +34,10 @@ test.each([
   '\\rule{999em}{999em}',
 ])('returns null for %j', async (tex) => {
   expect(await renderFormula(tex)).toBeNull();
+});
+
+test('returns null for TeX of more than 1,000 characters', async () => {
+  expect(await renderFormula('x'.padEnd(1001))).toBeNull();
 });
 
 test('does not carry a declared operator into the next formula', async () => {
