@@ -1,4 +1,13 @@
-import { denormalizeFrame, fitSize, normalizeFrame } from './geometry';
+import {
+  clipFrame,
+  denormalizeFrame,
+  fitSize,
+  getArea,
+  getBoundingFrame,
+  intersectFrames,
+  normalizeFrame,
+  padFrame,
+} from './geometry';
 
 test.each([
   ['width', { width: 400, height: 100 }, { width: 200, height: 50 }],
@@ -17,4 +26,35 @@ test('denormalizeFrame converts fractions to pixels', () => {
 
 test('normalizeFrame converts pixels to fractions', () => {
   expect(normalizeFrame(pixelFrame, size)).toEqual(normalizedFrame);
+});
+
+const square = { left: 10, top: 10, width: 20, height: 20 };
+
+test.each([
+  ['overlapping', { left: 20, top: 25, width: 20, height: 20 }, 50],
+  ['diagonally separate', { left: 40, top: 40, width: 20, height: 20 }, 0],
+])('intersectFrames returns the area shared by %s frames', (_relation, frame, expected) => {
+  expect(getArea(intersectFrames(square, frame))).toBe(expected);
+});
+
+test('getBoundingFrame contains every frame', () => {
+  expect(getBoundingFrame([square, pixelFrame])).toEqual({
+    left: 10,
+    top: 10,
+    width: 140,
+    height: 290,
+  });
+});
+
+test('padFrame moves each edge outward', () => {
+  expect(padFrame(square, 5)).toEqual({ left: 5, top: 5, width: 30, height: 30 });
+});
+
+test('clipFrame removes the parts outside the image', () => {
+  expect(clipFrame({ left: -10, top: 390, width: 30, height: 30 }, size)).toEqual({
+    left: 0,
+    top: 390,
+    width: 20,
+    height: 10,
+  });
 });

@@ -54,11 +54,14 @@ export function getVerticalOverlap(first: Frame, second: Frame): number {
   return Math.min(getBottom(first), getBottom(second)) - Math.max(first.top, second.top);
 }
 
-export function getIntersectionArea(first: Frame, second: Frame): number {
-  return (
-    Math.max(0, getHorizontalOverlap(first, second)) *
-    Math.max(0, getVerticalOverlap(first, second))
-  );
+/** Returns the frame that two frames share. Its area is 0 when they are separate. */
+export function intersectFrames(first: Frame, second: Frame): Frame {
+  return {
+    left: Math.max(first.left, second.left),
+    top: Math.max(first.top, second.top),
+    width: Math.max(0, getHorizontalOverlap(first, second)),
+    height: Math.max(0, getVerticalOverlap(first, second)),
+  };
 }
 
 /** Returns the smallest frame that contains all of `frames`, which must not be empty. */
@@ -82,11 +85,5 @@ export function padFrame(frame: Frame, padding: number): Frame {
 
 /** Returns the part of `frame` that lies inside an image of `size`. */
 export function clipFrame(frame: Frame, size: Size): Frame {
-  const bounds = { left: 0, top: 0, width: size.width, height: size.height };
-  return {
-    left: Math.min(size.width, Math.max(0, frame.left)),
-    top: Math.min(size.height, Math.max(0, frame.top)),
-    width: Math.max(0, getHorizontalOverlap(frame, bounds)),
-    height: Math.max(0, getVerticalOverlap(frame, bounds)),
-  };
+  return intersectFrames(frame, { left: 0, top: 0, width: size.width, height: size.height });
 }

@@ -3,8 +3,8 @@ import {
   getArea,
   getCenterY,
   getHorizontalOverlap,
-  getIntersectionArea,
   getVerticalOverlap,
+  intersectFrames,
 } from './geometry';
 
 /** One line of recognized text, with its frame in image pixels. */
@@ -41,7 +41,7 @@ function findRowToExtend(rows: readonly Row[], frame: Frame): Row | undefined {
  * Returns rows from top to bottom, each ordered from left to right. A line is compared with its
  * left neighbour only, so a row can drift vertically across a skewed photo.
  */
-export function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
+function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
   const rows: Row[] = [];
   for (const line of [...lines].sort((first, second) => first.frame.left - second.frame.left)) {
     const row = findRowToExtend(rows, line.frame);
@@ -69,13 +69,21 @@ export function joinRecognizedLines(lines: readonly RecognizedLine[]): string {
     .join('\n');
 }
 
+/** Returns the area of `frame` under the union of `masks`, by inclusion and exclusion. */
+function getMaskedArea(frame: Frame, masks: readonly Frame[]): number {
+  if (getArea(frame) === 0) return 0;
+  return masks.reduce((area, mask, index) => {
+    const maskedFrame = intersectFrames(frame, mask);
+    return area + getArea(maskedFrame) - getMaskedArea(maskedFrame, masks.slice(0, index));
+  }, 0);
+}
+
 /** Drops the lines that lie mostly under `masks`, which are in the pixel space of the lines. */
 export function excludeMaskedLines(
   lines: readonly RecognizedLine[],
   masks: readonly Frame[],
 ): RecognizedLine[] {
-  return lines.filter(({ frame }) => {
-    const maskedArea = masks.reduce((sum, mask) => sum + getIntersectionArea(frame, mask), 0);
-    return maskedArea <= getArea(frame) * MAX_MASKED_AREA_RATIO;
-  });
+  return lines.filter(
+    ({ frame }) => getMaskedArea(frame, masks) <= getArea(frame) * MAX_MASKED_AREA_RATIO,
+  );
 }

@@ -1,5 +1,5 @@
 import { getRight } from '../geometry';
-import { findLabels, isAligned, isIndented, isNextInRow, type Label } from './labels';
+import { findLabels, isAligned, isIndented, isNextInRow, isSameRow, type Label } from './labels';
 import { NUMBERING_STYLES, type NumberingStyle } from './numberingStyles';
 import type { Page } from './page';
 import { isAscending, selectSequence } from './sequence';
@@ -10,6 +10,7 @@ export type Column = Label[];
 type Layout = { style: NumberingStyle; columns: Column[] };
 
 const MIN_COLUMN_WIDTH_RATIO = 0.12;
+const MIN_ANSWER_COLUMN_LEFT_RATIO = 0.6;
 const MARGIN_TOLERANCE_LINES = 2;
 
 export function getColumnLeft(column: Column): number {
@@ -18,7 +19,8 @@ export function getColumnLeft(column: Column): number {
 
 /** Returns whether `label` is evidence of a margin, unlike a number in the learner's working. */
 function isMarginAnchor(label: Label, labels: readonly Label[], page: Page): boolean {
-  if (label.certainty !== 'ambiguous') return label.certainty === 'certain';
+  if (label.certainty === 'certain') return true;
+  if (label.certainty === 'unlikely') return false;
   return labels.some(
     (next) => next.number === label.number + 1 && isAligned(label.frame, next.frame, page),
   );
@@ -63,6 +65,17 @@ function hasGutter(labels: Label[], previousColumn: Column, page: Page): boolean
   return crossingLines.length < labels.length / 2;
 }
 
+/** Returns whether `labels` number the answer blanks at the right margin of a worksheet. */
+function isAnswerColumn(labels: Label[], previousColumn: Column, page: Page): boolean {
+  return (
+    labels.every((label) =>
+      previousColumn.some(
+        ({ number, frame }) => number === label.number && isSameRow(frame, label.frame, page),
+      ),
+    ) && getColumnLeft(labels) > page.size.width * MIN_ANSWER_COLUMN_LEFT_RATIO
+  );
+}
+
 function isNextColumn(labels: Label[], previousColumn: Column, page: Page): boolean {
   const isNumberingPlausible =
     labels.length > 1 ||
@@ -70,7 +83,11 @@ function isNextColumn(labels: Label[], previousColumn: Column, page: Page): bool
       (label) =>
         label.number === 1 || previousColumn.slice(-1).some((last) => isAscending(last, label)),
     );
-  return isNumberingPlausible && hasGutter(labels, previousColumn, page);
+  return (
+    isNumberingPlausible &&
+    !isAnswerColumn(labels, previousColumn, page) &&
+    hasGutter(labels, previousColumn, page)
+  );
 }
 
 function createLayout(page: Page, style: NumberingStyle): Layout {

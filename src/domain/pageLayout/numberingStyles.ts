@@ -1,8 +1,9 @@
 /**
  * How much support a number needs from the sequence: none when `certain`, one consecutive
- * neighbour when `ambiguous`, and one on each side when `unlikely`.
+ * neighbour when `likely`, a clearer neighbour or two others when `ambiguous`, and a neighbour on
+ * each side when `unlikely`.
  */
-export type Certainty = 'certain' | 'ambiguous' | 'unlikely';
+export type Certainty = 'certain' | 'likely' | 'ambiguous' | 'unlikely';
 
 export type NumberingStyle = {
   /** What the style numbers on a page that has several styles. */
@@ -47,7 +48,8 @@ const BARE_STYLE: NumberingStyle = {
   level: 'problem',
   patterns: [
     ['certain', /^(\d{1,2})\s+(?:\(a\)|(?:A|[A-Z][a-z]+)(?:\s+\S+){3})/],
-    ['ambiguous', /^(\d{1,2})\s+[(A-Z\u3040-\u9fff]/],
+    ['likely', /^(\d{1,2})\s+[(A-Z]/],
+    ['ambiguous', /^(\d{1,2})\s+[\u3040-\u9fff]/],
     ['unlikely', /^(\d{1,2})(?:\s|$)/],
   ],
 };
@@ -80,7 +82,7 @@ const SECTION_STYLE: NumberingStyle = {
   level: 'section',
   patterns: [
     ['certain', /^([一二三四五六七八九十]{1,3})\s*[、.,]/],
-    ['ambiguous', /^([IVX]{1,4})[.、]/],
+    ['likely', /^([IVX]{1,4})[.、]/],
   ],
 };
 

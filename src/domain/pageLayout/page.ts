@@ -19,6 +19,8 @@ const MIN_PAGE_NUMBER_TOP_RATIO = 0.9;
 const FOOTER_TEXT_PATTERN =
   /^page\s*\d|page\s*\d+\s*(?:of|\/)\s*\d|第\s*\d+\s*页|^\W*turn over|next page\W*$|©|^copyright/i;
 const PAGE_NUMBER_PATTERN = /^[-–—·\s]*\d{1,3}(?:\s*(?:\/|of)\s*\d{1,3})?[-–—·\s]*$/;
+const LETTERED_PART_PATTERN = /^part\s+[A-H]\b/i;
+const NUMBERED_LINE_PATTERN = /^\d+[.)]\s/;
 
 function isFooter(line: RecognizedLine, lines: readonly RecognizedLine[], size: Size): boolean {
   const topRatio = line.frame.top / size.height;
@@ -35,12 +37,25 @@ function getMedianHeight(lines: readonly RecognizedLine[]): number {
   return heights[Math.floor(heights.length / 2)] ?? 0;
 }
 
+/** `Part B` is a heading only directly above a numbered problem; elsewhere it is a sub-part. */
+function findHeadings(lines: readonly RecognizedLine[]): Frame[] {
+  return lines
+    .filter(({ text }, index) =>
+      LETTERED_PART_PATTERN.test(text)
+        ? NUMBERED_LINE_PATTERN.test(lines[index + 1]?.text ?? '')
+        : isSectionHeading(text),
+    )
+    .map(({ frame }) => frame);
+}
+
 export function createPage(recognizedLines: readonly RecognizedLine[], size: Size): Page {
   const footers = recognizedLines.filter((line) => isFooter(line, recognizedLines, size));
   const bodyBottom = Math.min(size.height, ...footers.map(({ frame }) => frame.top));
   const lines = recognizedLines
     .filter(({ text, frame }) => text.trim() !== '' && frame.top < bodyBottom)
-    .sort((first, second) => first.frame.top - second.frame.top);
-  const headings = lines.filter(({ text }) => isSectionHeading(text)).map(({ frame }) => frame);
+    .sort(
+      (first, second) => first.frame.top - second.frame.top || first.frame.left - second.frame.left,
+    );
+  const headings = findHeadings(lines);
   return { size, lines, headings, lineHeight: getMedianHeight(lines), bodyBottom };
 }

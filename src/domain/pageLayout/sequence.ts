@@ -5,7 +5,12 @@ import type { Page } from './page';
 type Sequence = { labels: Label[]; score: number };
 
 /** One consecutive step outweighs an ambiguous label, and two outweigh an unlikely label. */
-const LABEL_SCORES: Record<Certainty, number> = { certain: 3, ambiguous: -2, unlikely: -5 };
+const LABEL_SCORES: Record<Certainty, number> = {
+  certain: 3,
+  likely: -1,
+  ambiguous: -2,
+  unlikely: -5,
+};
 const STEP_SCORES = { consecutive: 4, skip: 0, restart: -1, misaligned: -1, invalid: -Infinity };
 const MAX_NUMBER_STEP = 10;
 const MAX_HEADING_OFFSET_RATIO = 0.4;
