@@ -1,13 +1,6 @@
 import type { Frame } from './geometry';
 import { findClusters } from './handwriting/clusters';
-import {
-  BLUE_INK,
-  createInkMap,
-  markAsPrint,
-  type Pixels,
-  PRINT_INK,
-  RED_INK,
-} from './handwriting/inkMap';
+import { BLUE_INK, createInkMap, markAsPrint, type Pixels, RED_INK } from './handwriting/inkMap';
 import { fitMasks, hasEnoughInk, mergeMasks, padMask } from './handwriting/masks';
 import { erasePrintNoise } from './handwriting/noise';
 import {
@@ -15,11 +8,15 @@ import {
   findTypesetFrames,
   isLikelyHandwriting,
 } from './handwriting/printDetection';
+import { measureCluster } from './handwriting/shapeFeatures';
 import type { RecognizedLine } from './recognizedText';
 
 export type { Pixels };
 
-/** The long edge, in pixels, that the thresholds of `detectHandwritingRegions` assume. */
+/**
+ * The long edge, in pixels, that the thresholds of `detectHandwritingRegions` assume. Downscale
+ * with smoothing: nearest-neighbour sampling makes pen strokes look like type.
+ */
 export const HANDWRITING_DETECTION_LONG_EDGE = 800;
 
 /**
@@ -32,12 +29,14 @@ export function detectHandwritingRegions(
 ): Frame[] {
   const inkMap = createInkMap(pixels);
   const printedFrames = findPrintedFrames(lines, inkMap);
-  const clustersByInk = [BLUE_INK, RED_INK].map((ink) => findClusters(inkMap, ink));
-  const typesetFrames = clustersByInk.flatMap((clusters) => findTypesetFrames(clusters, pixels));
+  const clustersByInk = [BLUE_INK, RED_INK].map((ink) =>
+    findClusters(inkMap, ink).map((cluster) => measureCluster(cluster, inkMap, pixels)),
+  );
+  const typesetFrames = clustersByInk.flatMap(findTypesetFrames);
   const handwritingClusters = clustersByInk
     .flat()
     .filter((cluster) => !typesetFrames.includes(cluster.frame))
-    .filter((cluster) => isLikelyHandwriting(cluster, printedFrames, pixels));
+    .filter((cluster) => isLikelyHandwriting(cluster, printedFrames));
 
   for (const { frame } of handwritingClusters) erasePrintNoise(inkMap, frame);
   for (const frame of [...printedFrames, ...typesetFrames]) markAsPrint(inkMap, frame);

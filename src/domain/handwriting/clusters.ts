@@ -1,15 +1,16 @@
 import type { Frame } from '../geometry';
 import { findInkIndices, type InkMap } from './inkMap';
 
-type Point = { x: number; y: number };
+export type Point = { x: number; y: number };
 
 /** Nearby pixels of one ink: a word, a mark or a block of working. */
-export type Cluster = { points: Point[]; frame: Frame };
+export type Cluster = { points: Point[]; frame: Frame; isOnRule: boolean };
 
 /** Pixels in the same or adjacent cells are joined. Cells are wide, so letters join into words. */
 const CELL_WIDTH = 10;
 const CELL_HEIGHT = 3;
 const MIN_RULE_SPAN_RATIO = 0.7;
+const MIN_RULE_INK_RATIO = 0.3;
 const MIN_RULE_RUN_LENGTH = 20;
 
 function getPointsFrame(points: readonly Point[]): Frame {
@@ -64,7 +65,11 @@ function groupPoints(points: readonly Point[], imageWidth: number): Cluster[] {
   const clusters: Cluster[] = [];
   for (const key of cells.keys()) {
     const connectedPoints = takeConnectedPoints(cells, key, imageWidth);
-    clusters.push({ points: connectedPoints, frame: getPointsFrame(connectedPoints) });
+    clusters.push({
+      points: connectedPoints,
+      frame: getPointsFrame(connectedPoints),
+      isOnRule: false,
+    });
   }
   return clusters;
 }
@@ -103,6 +108,9 @@ export function findClusters(inkMap: InkMap, ink: number): Cluster[] {
   return groupPoints(points, width).flatMap((cluster) => {
     const spanRatio = Math.max(cluster.frame.width / width, cluster.frame.height / height);
     if (spanRatio < MIN_RULE_SPAN_RATIO) return [cluster];
-    return groupPoints(excludeRules(cluster.points, inkMap, ink), width);
+    const strokePoints = excludeRules(cluster.points, inkMap, ink);
+    const ruleInkRatio = 1 - strokePoints.length / cluster.points.length;
+    if (ruleInkRatio < MIN_RULE_INK_RATIO) return [cluster];
+    return groupPoints(strokePoints, width).map((part) => ({ ...part, isOnRule: true }));
   });
 }

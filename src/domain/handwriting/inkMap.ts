@@ -14,7 +14,7 @@ export const PRINT_INK = 1;
 export const BLUE_INK = 2;
 export const RED_INK = 3;
 /** Tinted, but neither clearly blue nor red: a thin pen stroke, or two that cross. */
-const FAINT_INK = 4;
+export const FAINT_INK = 4;
 
 export const BYTES_PER_PIXEL = 4;
 

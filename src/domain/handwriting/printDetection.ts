@@ -9,22 +9,23 @@ import {
 import { isHeading } from '../pageLayout/numberingStyles';
 import type { RecognizedLine } from '../recognizedText';
 import type { Cluster } from './clusters';
-import { countColoredInk, countInk, type InkMap, type Pixels, PRINT_INK } from './inkMap';
+import { countColoredInk, countInk, type InkMap, PRINT_INK } from './inkMap';
 import { hasCharacterSize } from './masks';
-import { measureShape, type ShapeFeatures } from './shapeFeatures';
+import { type MeasuredCluster, type ShapeFeatures } from './shapeFeatures';
 
 const MIN_PRINT_TO_COLOR_RATIO = 0.5;
 const MIN_HANDWRITING_COVERAGE = 0.08;
 const MIN_DIAGRAM_SIZE = 50;
 const MAX_WORD_GAP_TO_HEIGHT_RATIO = 3;
 
-const MIN_TYPESET_FEATURES = { axisAlignment: 0.1, baselineRegularity: 0.68, density: 0.33 };
+const MIN_TYPESET_FEATURES = { axisAlignment: 0.08, baselineRegularity: 0.68, density: 0.33 };
 /** Boxes, pictures and printed formulas have no baseline, but are upright and dense. */
-const MIN_GRAPHIC_FEATURES = { axisAlignment: 0.25, baselineRegularity: 0, density: 0.41 };
+const MIN_GRAPHIC_FEATURES = { axisAlignment: 0.27, baselineRegularity: 0, density: 0.41 };
 
-function hasFeatures(cluster: Cluster, minimum: ShapeFeatures, pixels: Pixels): boolean {
-  const { axisAlignment, baselineRegularity, density } = measureShape(cluster, pixels);
+function hasFeatures(cluster: MeasuredCluster, minimum: ShapeFeatures): boolean {
+  const { axisAlignment, baselineRegularity, density } = cluster.features;
   return (
+    hasCharacterSize(cluster.frame) &&
     axisAlignment >= minimum.axisAlignment &&
     baselineRegularity >= minimum.baselineRegularity &&
     density >= minimum.density
@@ -50,11 +51,10 @@ export function findPrintedFrames(lines: readonly RecognizedLine[], inkMap: InkM
 }
 
 /** Returns the frames of the coloured type among `clusters`, which all have the same ink. */
-export function findTypesetFrames(clusters: readonly Cluster[], pixels: Pixels): Frame[] {
+export function findTypesetFrames(clusters: readonly MeasuredCluster[]): Frame[] {
   const typesetFrames = new Set(
     clusters
-      .filter(({ frame }) => hasCharacterSize(frame))
-      .filter((cluster) => hasFeatures(cluster, MIN_TYPESET_FEATURES, pixels))
+      .filter((cluster) => hasFeatures(cluster, MIN_TYPESET_FEATURES))
       .map(({ frame }) => frame),
   );
   // The iterator also visits the added frames, so this follows a line from word to word.
@@ -87,13 +87,12 @@ function isLineDrawing({ points, frame }: Cluster): boolean {
 }
 
 export function isLikelyHandwriting(
-  cluster: Cluster,
+  cluster: MeasuredCluster,
   printedFrames: readonly Frame[],
-  pixels: Pixels,
 ): boolean {
   return (
     !isLineDrawing(cluster) &&
     !isBeforePrint(cluster.frame, printedFrames) &&
-    !(hasCharacterSize(cluster.frame) && hasFeatures(cluster, MIN_GRAPHIC_FEATURES, pixels))
+    !hasFeatures(cluster, MIN_GRAPHIC_FEATURES)
   );
 }

@@ -1,6 +1,13 @@
 import { type Frame, getArea, getBottom } from '../geometry';
-import { type Cluster, getGroupFrames } from './clusters';
-import { BYTES_PER_PIXEL, type Pixels } from './inkMap';
+import { type Cluster, getGroupFrames, type Point } from './clusters';
+import {
+  BYTES_PER_PIXEL,
+  FAINT_INK,
+  findInkIndices,
+  getRows,
+  type InkMap,
+  type Pixels,
+} from './inkMap';
 
 /** Each value tends to be higher for type than for handwriting, but none separates them alone. */
 export type ShapeFeatures = {
@@ -12,6 +19,8 @@ export type ShapeFeatures = {
   density: number;
 };
 
+export type MeasuredCluster = Cluster & { features: ShapeFeatures };
+
 /** A cluster is measured in vertical slices of about one character. */
 const SLICE_WIDTH = 10;
 const MIN_BASELINE_SLICE_COUNT = 4;
@@ -19,7 +28,7 @@ const MIN_BASELINE_SLICE_COUNT = 4;
 const BASELINE_SLOPES = Array.from({ length: 29 }, (_, index) => (index - 14) * 0.005);
 
 /** Returns the mean of cos(4θ) over the gradient directions θ, weighted by gradient energy. */
-function measureAxisAlignment({ points }: Cluster, { data, width }: Pixels): number {
+function measureAxisAlignment(points: readonly Point[], { data, width }: Pixels): number {
   const rowBytes = width * BYTES_PER_PIXEL;
   let alignedEnergy = 0;
   let totalEnergy = 0;
@@ -54,12 +63,22 @@ function measureBaselineRegularity(slices: readonly Frame[]): number {
   return Math.max(...counts) / slices.length;
 }
 
-export function measureShape(cluster: Cluster, pixels: Pixels): ShapeFeatures {
-  const { points, frame } = cluster;
+function findFaintPoints(frame: Frame, inkMap: InkMap): Point[] {
+  return getRows(inkMap, frame).flatMap((row, y) =>
+    findInkIndices(row, FAINT_INK).map((x) => ({ x: frame.left + x, y: frame.top + y })),
+  );
+}
+
+export function measureCluster(cluster: Cluster, inkMap: InkMap, pixels: Pixels): MeasuredCluster {
+  const { frame } = cluster;
+  // Thin type loses colour in compression, and would look irregular without its faint pixels.
+  const points = cluster.points.concat(findFaintPoints(frame, inkMap));
   const slices = getGroupFrames(points, ({ x }) => Math.floor((x - frame.left) / SLICE_WIDTH));
-  return {
-    axisAlignment: measureAxisAlignment(cluster, pixels),
-    baselineRegularity: measureBaselineRegularity(slices),
+  const features = {
+    axisAlignment: measureAxisAlignment(points, pixels),
+    // Handwriting that follows a rule is as straight as type.
+    baselineRegularity: cluster.isOnRule ? 0 : measureBaselineRegularity(slices),
     density: points.length / slices.reduce((sum, slice) => sum + getArea(slice), 0),
   };
+  return { ...cluster, features };
 }
