@@ -1,0 +1,84 @@
+import { eq, inArray } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import { type Label, UNSORTED_SUBJECT } from '../../domain/labels';
+import type { Mistake } from '../../domain/mistake';
+import type { Reader } from '../database';
+import { scheduleSelection } from '../reviews/schedules';
+import { tags } from '../schema/labels';
+import { images, mistakes, mistakeTags, notes } from '../schema/mistakes';
+import { reviewSchedules } from '../schema/reviews';
+import {
+  canonicalSubjects,
+  isSubjectOfMistake,
+  subjectSelection,
+  toStoredImage,
+} from './mistakeJoins';
+
+const answerImages = alias(images, 'answer_images');
+const canonicalTags = alias(tags, 'canonical_tags');
+
+const detailSelection = {
+  id: mistakes.id,
+  createdAt: mistakes.createdAt,
+  problemText: mistakes.problemText,
+  ocrRawText: mistakes.ocrRawText,
+  wrongAnswer: mistakes.wrongAnswer,
+  correctAnswer: mistakes.correctAnswer,
+  errorType: mistakes.errorType,
+  imageMasks: mistakes.imageMasks,
+  imageId: mistakes.imageId,
+  imageSize: { width: images.width, height: images.height },
+  answerImageId: mistakes.answerImageId,
+  answerImageSize: { width: answerImages.width, height: answerImages.height },
+  notes: notes.text,
+  subject: subjectSelection,
+  schedule: scheduleSelection,
+};
+
+/** Returns null for a deleted or unknown mistake. */
+export async function getMistake(reader: Reader, id: string): Promise<Mistake | null> {
+  const [mistake] = await getMistakes(reader, [id]);
+  return mistake ?? null;
+}
+
+/** Returns the mistakes in the order of `ids`, without deleted or unknown ones. */
+export async function getMistakes(reader: Reader, ids: string[]): Promise<Mistake[]> {
+  const rows = await reader.orm
+    .select(detailSelection)
+    .from(mistakes)
+    .innerJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
+    .leftJoin(canonicalSubjects, isSubjectOfMistake)
+    .leftJoin(notes, eq(notes.id, mistakes.id))
+    .leftJoin(images, eq(images.id, mistakes.imageId))
+    .leftJoin(answerImages, eq(answerImages.id, mistakes.answerImageId))
+    .where(inArray(mistakes.id, ids));
+  const tagRows = await listTagsOfMistakes(reader, ids);
+
+  return rows
+    .map(({ imageId, imageSize, answerImageId, answerImageSize, ...row }) => ({
+      ...row,
+      notes: row.notes ?? '',
+      subject: row.subject ?? UNSORTED_SUBJECT,
+      image: toStoredImage(imageId, imageSize),
+      answerImage: toStoredImage(answerImageId, answerImageSize),
+      tags: tagRows.filter(({ mistakeId }) => mistakeId === row.id).map(({ tag }) => tag),
+    }))
+    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+}
+
+function listTagsOfMistakes(
+  { orm }: Reader,
+  mistakeIds: string[],
+): Promise<{ mistakeId: string; tag: Label }[]> {
+  return orm
+    .selectDistinct({
+      mistakeId: mistakeTags.mistakeId,
+      tag: { id: canonicalTags.id, name: canonicalTags.name, color: canonicalTags.color },
+    })
+    .from(mistakeTags)
+    .innerJoin(tags, eq(tags.id, mistakeTags.tagId))
+    .innerJoin(canonicalTags, eq(canonicalTags.id, tags.canonicalId))
+    .where(inArray(mistakeTags.mistakeId, mistakeIds))
+    .orderBy(canonicalTags.searchText);
+}
