@@ -31,13 +31,13 @@ def create_session(email: str) -> str:
     db.session.add(session)
     db.session.commit()
     claims = {"jti": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, current_app.config["SECRET_KEY"], JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(), JWT_ALGORITHM)
 
 
 def find_session(token: str) -> UserSession | None:
     """Return the session of `token`, or None when it is malformed, forged, expired or revoked."""
     try:
-        claims = jwt.decode(token, current_app.config["SECRET_KEY"], [JWT_ALGORITHM])
+        claims = jwt.decode(token, _load_signing_key(), [JWT_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError):
         return None
     session = db.session.get(UserSession, UUID(claims["jti"]))
@@ -59,6 +59,10 @@ def list_session_ids(user_id: UUID) -> Sequence[UUID]:
 def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == session_id))
     db.session.commit()
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(current_app.config["SECRET_KEY"], JWT_ALGORITHM)
 
 
 token_auth = HTTPTokenAuth()

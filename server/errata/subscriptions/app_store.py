@@ -38,7 +38,7 @@ class AppStoreVerifier:
     def verify_payload(self, signed_data: str) -> dict[str, Any]:
         public_key = self._verify_chain(_parse_jws(signed_data))
         try:
-            return jwt.decode(signed_data, public_key, algorithms=["ES256"])
+            return jwt.decode(signed_data, jwt.Key.load(public_key, "ES256"), ["ES256"])
         except jwt.PyJWTError as error:
             raise InvalidTransactionError("the signature does not match") from error
 

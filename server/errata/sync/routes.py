@@ -10,13 +10,13 @@ from errata.events import Event, emit_event
 from errata.openapi import describe_errors
 from errata.sync import storage
 from errata.sync.schemas import FileList, FileListHeaders, FilePath, FileUpload
-from errata.sync.uploads import authorize_upload, read_upload
+from errata.sync.uploads import authorize_upload, get_quota_bytes, read_upload
 
 blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
 
 # The `path` converter lets a name with a slash reach validation, which names the cause.
 FILE_RULE = "/files/<path:name>"
-validate_file_name = blueprint.input(FilePath, location="path", arg_name="_path")
+validate_file_name = blueprint.input(FilePath, location="path", arg_name="path")
 
 ETAG_HEADER = {"ETag": {"required": True, "schema": {"type": "string"}}}
 LISTING_RESPONSES: dict[int, Any] = {
@@ -53,7 +53,7 @@ def list_files(headers: FileListHeaders) -> Response:
     operation_id="downloadFile",
     responses=describe_errors(ErrorCode.NOT_FOUND, ErrorCode.VALIDATION_FAILED),
 )
-def download_file(name: str, _path: FilePath) -> Response:
+def download_file(name: str, path: FilePath) -> Response:
     """Download a file."""
     content = storage.read_file(get_current_user_id(), name)
     if content is None:
@@ -71,10 +71,10 @@ def download_file(name: str, _path: FilePath) -> Response:
     operation_id="uploadFile",
     responses=describe_errors(ErrorCode.ENTITLEMENT_REQUIRED, ErrorCode.STORAGE_QUOTA_EXCEEDED),
 )
-def upload_file(name: str, _path: FilePath, body: FileUpload) -> str:
+def upload_file(name: str, path: FilePath, body: FileUpload) -> str:
     """Create or replace a file."""
     user_id = get_current_user_id()
-    storage.write_file(user_id, name, read_upload(body.file))
+    storage.write_file(user_id, name, read_upload(body.file), get_quota_bytes(path.kind))
     emit_event(Event.SYNC_CHANGED, user_id)
     return ""
 
@@ -84,7 +84,7 @@ def upload_file(name: str, _path: FilePath, body: FileUpload) -> str:
 @validate_file_name
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(operation_id="deleteFile", responses=describe_errors(ErrorCode.VALIDATION_FAILED))
-def delete_file(name: str, _path: FilePath) -> str:
+def delete_file(name: str, path: FilePath) -> str:
     """Delete a file if it exists."""
     storage.delete_file(get_current_user_id(), name)
     return ""

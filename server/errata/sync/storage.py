@@ -9,8 +9,6 @@ from errata.database import db
 from errata.errors import ApiError, ErrorCode
 from errata.sync.models import SyncFile, SyncState
 
-QUOTA_BYTES = 5 * 1024**3
-
 
 def find_version(user_id: UUID) -> UUID | None:
     """Return a value that changes with the files of `user_id`, or None before any upload."""
@@ -25,14 +23,14 @@ def read_file(user_id: UUID, name: str) -> bytes | None:
     return db.session.scalar(select(SyncFile.content).filter_by(user_id=user_id, name=name))
 
 
-def write_file(user_id: UUID, name: str, content: bytes) -> None:
-    """Create or replace a file, or raise ApiError if that would exceed QUOTA_BYTES."""
+def write_file(user_id: UUID, name: str, content: bytes, quota_bytes: int) -> None:
+    """Create or replace a file, or raise ApiError if that would exceed `quota_bytes`."""
     deleted_bytes = _delete_row(user_id, name) or 0
     inserted_bytes = _insert_row(user_id, name, content) or 0
-    if _record_change(user_id, inserted_bytes - deleted_bytes) > QUOTA_BYTES:
+    if _record_change(user_id, inserted_bytes - deleted_bytes) > quota_bytes:
         db.session.rollback()
         raise ApiError(
-            ErrorCode.STORAGE_QUOTA_EXCEEDED, f"An account can store at most {QUOTA_BYTES} bytes"
+            ErrorCode.STORAGE_QUOTA_EXCEEDED, f"An account can store at most {quota_bytes} bytes"
         )
     db.session.commit()
 

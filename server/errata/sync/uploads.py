@@ -16,6 +16,7 @@ from errata.sync.schemas import FilePath
 from errata.sync.storage import find_version
 
 MAX_FILE_BYTES = 10 * 1024**2
+QUOTA_BYTES = 5 * 1024**3
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 ERASURE_KIND = "erasure"
 
@@ -44,6 +45,11 @@ def read_upload(file: FileStorage) -> bytes:
         message = f"file must be at most {MAX_FILE_BYTES} bytes, got {len(content)}"
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
     return content
+
+
+def get_quota_bytes(kind: str) -> int:
+    # The app writes its erasure record before it deletes any file, so a full account needs room.
+    return QUOTA_BYTES + MAX_FILE_BYTES if kind == ERASURE_KIND else QUOTA_BYTES
 
 
 def _can_upload(user_id: UUID, kind: str) -> bool:

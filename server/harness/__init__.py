@@ -1,0 +1,1 @@
+"""Runs the production entry points on temporary data, for tests and benchmarks."""
