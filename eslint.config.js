@@ -39,6 +39,7 @@ module.exports = defineConfig([
     '**/.expo/',
     '**/.venv/',
     'server/',
+    'dev/public/',
     'storybook-static/',
     'playwright-report/',
     'src/api/generated/',
@@ -50,8 +51,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

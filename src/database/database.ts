@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type LocalDate, toLocalDate } from '../domain/dates';
+import { createEmitter } from '../lib/createEmitter';
 import type { Clock } from '../services/clock/clock';
 import type { SqlConnection, SqlValue } from '../services/sqlite/sqlConnection';
 import { applyMigrations } from './applyMigrations';
@@ -52,7 +53,7 @@ function createDatabase(
   // All callers share one connection, so a query must not run inside another caller's transaction.
   const mutex = new Mutex();
   const transactionOrm = createOrm(connection.executeStatement);
-  const commitListeners = new Set<(origin: WriteOrigin) => void>();
+  const commits = createEmitter<WriteOrigin>();
 
   function createTransaction(): Transaction {
     const now = clock.now();
@@ -67,13 +68,10 @@ function createDatabase(
       const result = await mutex.runExclusive(() =>
         runAtomically(connection, () => write(createTransaction())),
       );
-      commitListeners.forEach((listener) => listener(origin));
+      commits.emit(origin);
       return result;
     },
-    subscribeToCommits(listener) {
-      commitListeners.add(listener);
-      return () => commitListeners.delete(listener);
-    },
+    subscribeToCommits: commits.subscribe,
   };
 }
 

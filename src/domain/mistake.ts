@@ -18,6 +18,9 @@ export const ERROR_TYPE_NAMES: Record<ErrorType, string> = {
 export const MAX_TEXT_LENGTH = 5000;
 export const MAX_ANSWER_LENGTH = 2000;
 
+/** How long a deletion can be undone. */
+export const UNDO_PERIOD_MS = 5000;
+
 /** Optional text is an empty string when absent. */
 export type MistakeContent = {
   problemText: string;

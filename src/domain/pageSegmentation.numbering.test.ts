@@ -1,5 +1,5 @@
-import { detectProblemRegions } from './pageSegmentation';
 import { createLine, createLineColumn } from '../../test/recognizedLines';
+import { detectProblemRegions } from './pageSegmentation';
 
 /** Returns the text of the first line of each detected region. */
 function detectFirstLines(lines) {

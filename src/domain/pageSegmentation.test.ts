@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { createLine, createLineColumn } from '../../test/recognizedLines';
 import { clipFrame, getArea, getBottom, intersectFrames } from './geometry';
 import { detectProblemRegions } from './pageSegmentation';
-import { createLine, createLineColumn } from '../../test/recognizedLines';
 
 const imageSize = { width: 1000, height: 1200 };
 

@@ -1,5 +1,5 @@
-import { excludeMaskedLines, joinRecognizedLines, sortLinesInReadingOrder } from './recognizedText';
 import { createLine } from '../../test/recognizedLines';
+import { excludeMaskedLines, joinRecognizedLines, sortLinesInReadingOrder } from './recognizedText';
 
 describe('sortLinesInReadingOrder', () => {
   test('orders lines from top to bottom, then from left to right', () => {

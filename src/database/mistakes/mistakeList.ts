@@ -91,6 +91,11 @@ export async function listMistakes(
   }));
 }
 
+export async function hasMistakes(reader: Reader, filter: MistakeFilter = {}): Promise<boolean> {
+  const rows = await listMistakes(reader, { filter, sort: 'newest', limit: 1 });
+  return rows.length > 0;
+}
+
 export async function countMistakes({ orm }: Reader, filter: MistakeFilter): Promise<number> {
   const [row] = await orm
     .select({ mistakeCount: count() })

@@ -7,6 +7,7 @@ export type MistakePage = {
   /** The request that produced `rows`. Its search query differs after a typo correction. */
   request: MistakePageRequest;
   rows: MistakeSummary[];
+  isCorrected: boolean;
 };
 
 /** Lists one page. When a search finds nothing, tries again with its typos corrected. */
@@ -14,7 +15,7 @@ export async function searchMistakes(
   reader: Reader,
   request: MistakePageRequest,
 ): Promise<MistakePage> {
-  const page = { request, rows: await listMistakes(reader, request) };
+  const page = { request, rows: await listMistakes(reader, request), isCorrected: false };
   if (page.rows.length > 0 || request.after || !request.filter.searchQuery) return page;
 
   const searchQuery = await correctSearchQuery(reader, request.filter.searchQuery);
@@ -22,5 +23,5 @@ export async function searchMistakes(
 
   const correctedRequest = { ...request, filter: { ...request.filter, searchQuery } };
   const rows = await listMistakes(reader, correctedRequest);
-  return rows.length > 0 ? { request: correctedRequest, rows } : page;
+  return rows.length > 0 ? { request: correctedRequest, rows, isCorrected: true } : page;
 }

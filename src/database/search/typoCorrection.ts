@@ -3,7 +3,7 @@ import Fuse from 'fuse.js';
 
 import { extractCorrectableWords, splitSearchTerms } from '../../domain/search';
 import type { Reader } from '../database';
-import { listMistakes } from '../mistakes/mistakeList';
+import { hasMistakes } from '../mistakes/mistakeList';
 import { tags } from '../schema/labels';
 import { searchWords } from '../schema/mistakes';
 
@@ -25,14 +25,8 @@ async function correctTerm(reader: Reader, term: string): Promise<string> {
 
   const candidates = await listCandidateWords(reader, term);
   const [closest] = new Fuse(candidates, { threshold: MAX_ERROR_RATIO }).search(term);
-  if (!closest) return term;
-
-  const matches = await listMistakes(reader, {
-    filter: { searchQuery: term },
-    sort: 'newest',
-    limit: 1,
-  });
-  return matches.length > 0 ? term : closest.item;
+  if (!closest || (await hasMistakes(reader, { searchQuery: term }))) return term;
+  return closest.item;
 }
 
 /** Lists words with the initial and about the length of `term`: those of tags, then frequent ones. */

@@ -1,0 +1,16 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { LocalDate } from '../domain/dates';
+
+/** Returns "1 mistake" or "1,200 mistakes". */
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
+}
+
+/** Returns "Mar 9", with the year when it is not that of `today`. */
+export function formatDate(date: LocalDate, today: LocalDate): string {
+  const day = parseISO(date);
+  return format(day, isSameYear(day, parseISO(today)) ? 'MMM d' : 'MMM d, yyyy');
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  reportError(error: Error): void;
+  setUserId(userId: string | null): void;
+}
