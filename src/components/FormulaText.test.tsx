@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { SvgXml } from 'react-native-svg';
 
-import FormulaText from './FormulaText';
 import * as formulaRenderer from '../lib/renderFormula';
+import FormulaText from './FormulaText';
 
 beforeAll(() => formulaRenderer.loadFormulaRenderer());
 

@@ -3,8 +3,11 @@ import type { TextStyle } from 'react-native';
 export const lightColors = {
   background: '#F6F7FB',
   card: '#FFFFFF',
+  /** A card or a control inside a card or a sheet. */
+  inset: '#F6F7FB',
   fill: '#ECEEF5',
   separator: '#E3E6EF',
+  outline: '#B9BFD0',
   label: '#141A2E',
   secondaryLabel: '#5B6379',
   accent: '#3D5FE8',
@@ -28,8 +31,10 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   background: '#0E1120',
   card: '#191D31',
+  inset: '#22273F',
   fill: '#252A43',
   separator: '#2B304B',
+  outline: '#4C5375',
   label: '#F1F3FB',
   secondaryLabel: '#A3AAC2',
   accent: '#8FA8FF',
@@ -66,6 +71,9 @@ export const sizes = {
   touchTarget: 44,
   button: 52,
   chip: 36,
+  toast: 52,
+  /** Excludes the bottom safe area. */
+  tabBar: 60,
   /** Content is centered in a column of this width on tablets. */
   maxContentWidth: 640,
   /** Bottom padding that lets a list scroll clear of the floating capture button. */
@@ -94,10 +102,12 @@ export const typography = {
   problem: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 26 },
   button: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },
+  // A line height would shift the text of a single-line input on iOS.
+  input: { fontFamily: fontFamilies.medium, fontSize: 16 },
   bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 21 },
   control: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof typography;
+export type TextVariant = Exclude<keyof typeof typography, 'input'>;

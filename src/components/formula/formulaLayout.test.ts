@@ -1,5 +1,5 @@
-import { buildParagraphs, splitIntoWords } from './formulaLayout';
 import { parseSourceSegments } from '../../domain/formulas';
+import { buildParagraphs, splitIntoWords } from './formulaLayout';
 
 const formula = { svg: '<svg/>', width: 1, height: 1, depth: 0 };
 

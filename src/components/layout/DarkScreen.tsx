@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+
+import { darkColors } from '../../styles/theme';
+import { ColorsOverrideContext } from '../../styles/useColors';
+import Screen from './Screen';
+
+/** A `Screen` that is dark in both appearances, for working on a photo. */
+export default function DarkScreen({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+
+  return (
+    <ColorsOverrideContext value={darkColors}>
+      {isFocused && <StatusBar style="light" />}
+      <Screen>{children}</Screen>
+    </ColorsOverrideContext>
+  );
+}

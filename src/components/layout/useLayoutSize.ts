@@ -1,0 +1,16 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { Size } from '../../domain/geometry';
+
+/** Returns a view's size, which is null before its first layout, and its `onLayout` handler. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A hidden screen can report an empty layout.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }, []);
+
+  return [size, handleLayout];
+}

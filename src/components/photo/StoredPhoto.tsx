@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../app/core/servicesContext';
+import { getImagePath, type StoredImage } from '../../domain/images';
+import Touchable from '../controls/Touchable';
+import Notice from '../states/Notice';
+import MaskedPhoto, { type MaskedPhotoProps } from './MaskedPhoto';
+
+type StoredPhotoProps = Omit<MaskedPhotoProps, 'image'> & { image: StoredImage };
+
+/** A photo of the notebook. A tap opens it for zooming, with the same masks. */
+export default function StoredPhoto({
+  image: { id, size },
+  ...props
+}: StoredPhotoProps): ReactElement {
+  const navigation = useNavigation();
+  const { documentStore } = useServices();
+  if (!size)
+    return <Notice icon={CloudDownload} tone="neutral" message="This photo hasn’t synced yet." />;
+
+  const image = { uri: documentStore.getUri(getImagePath(id, 'full')), ...size };
+  return (
+    <Touchable
+      aria-label={props.label}
+      accessibilityHint="Opens the photo for zooming"
+      onPress={() => navigation.navigate('Photo', { image, masks: props.masks })}
+    >
+      <MaskedPhoto image={image} {...props} />
+    </Touchable>
+  );
+}

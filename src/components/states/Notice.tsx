@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, type Tone, tones } from '../../styles/theme';
+import { useColors } from '../../styles/useColors';
+import FormulaText from '../FormulaText';
+import Icon from '../Icon';
+import Row from '../layout/Row';
+
+type NoticeProps = {
+  icon: LucideIcon;
+  message: string;
+  tone?: Tone;
+  /** An action, such as a `TextButton`. */
+  children?: ReactNode;
+};
+
+export default function Notice({
+  icon,
+  message,
+  tone = 'accent',
+  children,
+}: NoticeProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} size={18} color={foreground} />
+      <View style={styles.message}>
+        <FormulaText variant="caption" color={foreground}>
+          {message}
+        </FormulaText>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, borderRadius: radii.input },
+  message: { flex: 1, paddingVertical: 10 },
+});

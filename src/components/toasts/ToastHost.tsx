@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToastStore } from '../../app/toasts/toastStore';
+import { darkColors, sizes, spacing } from '../../styles/theme';
+import { ColorsOverrideContext } from '../../styles/useColors';
+import { useVisibleSheetCount } from '../sheets/useModalBehavior';
+import ToastView from './ToastView';
+
+/** Stacks the toasts above the tab bar or a screen's footer, and at the top while a sheet is open. */
+export default function ToastHost(): ReactElement {
+  const toasts = useToastStore((state) => state.toasts);
+  const { top, bottom } = useSafeAreaInsets();
+  const isSheetVisible = useVisibleSheetCount((count) => count > 0);
+  const position = isSheetVisible
+    ? { top: top + spacing.lg }
+    : { bottom: bottom + sizes.tabBar + spacing.lg };
+
+  return (
+    <View style={[styles.stack, position]}>
+      <ColorsOverrideContext value={darkColors}>
+        {toasts.map((toast) => (
+          <ToastView key={toast.id} toast={toast} />
+        ))}
+      </ColorsOverrideContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});
