@@ -1,4 +1,5 @@
-import { add, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 
 /** A Monday, in the local time zone. */
 export const TEST_START_TIME = '2026-03-09T10:00';

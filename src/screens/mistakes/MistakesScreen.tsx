@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+
+import { useDatabaseQuery } from '../../app/data/useDatabaseQuery';
+import IconButton from '../../components/controls/IconButton';
+import Screen from '../../components/layout/Screen';
+import ScreenBody from '../../components/layout/ScreenBody';
+import TabHeader from '../../components/layout/TabHeader';
+import EmptyState from '../../components/states/EmptyState';
+import QueryContent from '../../components/states/QueryContent';
+import { hasMistakes } from '../../database/mistakes/mistakeList';
+import MistakeBrowser from './components/MistakeBrowser';
+
+export default function MistakesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const hasMistakesQuery = useDatabaseQuery(['hasMistakes'], hasMistakes);
+
+  return (
+    <Screen>
+      <TabHeader title="Mistakes">
+        {hasMistakesQuery.data && (
+          <>
+            <IconButton
+              icon={Tags}
+              label="Subjects & tags"
+              onPress={() => navigation.navigate('Labels')}
+            />
+          </>
+        )}
+      </TabHeader>
+      <QueryContent query={hasMistakesQuery}>
+        {(isPopulated) =>
+          isPopulated ? (
+            <MistakeBrowser />
+          ) : (
+            <ScreenBody>
+              <EmptyState
+                message="No mistakes yet — tap + to capture one."
+                hint="Snap a wrong answer. It comes back just before you would forget it."
+              />
+            </ScreenBody>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
