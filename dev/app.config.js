@@ -1,0 +1,18 @@
+const config = require('../app.config');
+
+/**
+ * The development build is a separate app, so sample data and the advanced clock never reach a
+ * real notebook.
+ *
+ * @type {import('expo/config').ExpoConfig}
+ */
+module.exports = {
+  ...config,
+  name: 'Errata Dev',
+  slug: 'errata-dev',
+  scheme: 'errata-dev',
+  platforms: [...config.platforms, 'web'],
+  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+  android: { ...config.android, package: `${config.android.package}.dev` },
+  web: { favicon: config.icon },
+};
