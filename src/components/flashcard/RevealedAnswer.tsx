@@ -1,0 +1,32 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import type { Mistake } from '../../domain/mistake';
+import { durations, spacing } from '../../styles/theme';
+import AnswerComparison from '../mistake/AnswerComparison';
+import Notice from '../states/Notice';
+
+type RevealedAnswerProps = { mistake: Mistake; onLayout(event: LayoutChangeEvent): void };
+
+export default function RevealedAnswer({ mistake, onLayout }: RevealedAnswerProps): ReactElement {
+  return (
+    <Animated.View
+      entering={FadeIn.duration(durations.medium)}
+      onLayout={onLayout}
+      style={styles.answer}
+    >
+      <AnswerComparison mistake={mistake} />
+      {mistake.correctAnswer === '' && mistake.answerImage === null && (
+        <Notice
+          icon={Info}
+          tone="neutral"
+          message="No correct answer saved. Tap the pencil to add it."
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { gap: spacing.sm } });
