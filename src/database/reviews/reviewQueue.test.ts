@@ -49,3 +49,22 @@ test('the forecast counts overdue mistakes as due today', async () => {
 test('the earliest due date ignores mistakes that are marked mastered', async () => {
   expect(await getEarliestDueDate(database)).toBe('2026-03-02');
 });
+
+test('a preferred mistake that is due comes before older ones', async () => {
+  const id = await insertMistake(database, {
+    problemText: 'Preferred',
+    schedule: { dueAt: '2026-03-09' },
+  });
+
+  const { mistake } = await getQueueHead(database, { dueOn: '2026-03-09' }, id);
+
+  expect(mistake?.problemText).toBe('Preferred');
+});
+
+test('a preferred mistake that is not due is ignored', async () => {
+  const id = await insertMistake(database);
+
+  const { mistake } = await getQueueHead(database, { dueOn: '2026-03-09' }, id);
+
+  expect(mistake?.problemText).toBe('Overdue');
+});

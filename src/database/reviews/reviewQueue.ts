@@ -1,7 +1,7 @@
 import { count, eq, min } from 'drizzle-orm';
 
 import { addCalendarDays, listConsecutiveDates, type LocalDate } from '../../domain/dates';
-import type { Mistake } from '../../domain/mistake';
+import type { Mistake, MistakeFilter } from '../../domain/mistake';
 import type { Reader } from '../database';
 import { getMistake } from '../mistakes/mistakeDetails';
 import { countMistakes, listMistakes } from '../mistakes/mistakeList';
@@ -21,13 +21,27 @@ export async function countDueMistakes(reader: Reader, scope: QueueScope): Promi
     : reader.orm.$count(reviewSchedules, isDueOn(scope.dueOn));
 }
 
-/** Returns the mistake that has been due the longest, and the length of the queue. */
-export async function getQueueHead(reader: Reader, scope: QueueScope): Promise<QueueHead> {
-  const [first] = await listMistakes(reader, { filter: scope, sort: 'nextReview', limit: 1 });
+/**
+ * Returns the next mistake and the length of the queue. The next mistake is `preferredId` when that
+ * is in the queue, and otherwise the one that has been due the longest.
+ */
+export async function getQueueHead(
+  reader: Reader,
+  scope: QueueScope,
+  preferredId?: string,
+): Promise<QueueHead> {
+  const preferredMistake = preferredId
+    ? await findEarliestDue(reader, { ...scope, ids: [preferredId] })
+    : null;
   return {
-    mistake: first ? await getMistake(reader, first.id) : null,
+    mistake: preferredMistake ?? (await findEarliestDue(reader, scope)),
     dueCount: await countDueMistakes(reader, scope),
   };
+}
+
+async function findEarliestDue(reader: Reader, filter: MistakeFilter): Promise<Mistake | null> {
+  const [first] = await listMistakes(reader, { filter, sort: 'nextReview', limit: 1 });
+  return first ? getMistake(reader, first.id) : null;
 }
 
 /** Returns null when no mistake is scheduled. */
