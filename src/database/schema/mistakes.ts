@@ -23,6 +23,8 @@ export const mistakes = sqliteTable(
     ocrRawText: text().notNull(),
     wrongAnswer: text().notNull(),
     correctAnswer: text().notNull(),
+    /** Starts the undo period. `updatedAt` cannot, as it may be ahead of this device's clock. */
+    locallyDeletedAt: integer(),
   },
   (table) => [
     // Covers the list's filters, so a search scans in display order and stops after one page.
