@@ -15,6 +15,7 @@ type Row = { lines: RecognizedLine[]; firstFrame: Frame; lastFrame: Frame };
 const MIN_ROW_OVERLAP_RATIO = 0.4;
 const MAX_HORIZONTAL_OVERLAP_RATIO = 0.5;
 const MAX_MASKED_AREA_RATIO = 0.5;
+const PROBLEM_NUMBER_PATTERN = /^\d{1,3} ?[.．、)](?!\d)\s*/;
 
 /** Returns the fraction of the lower height that two frames share, or 0 when they are stacked. */
 function getRowOverlapRatio(first: Frame, second: Frame): number {
@@ -67,6 +68,12 @@ export function joinRecognizedLines(lines: readonly RecognizedLine[]): string {
   return groupLinesIntoRows(lines.filter((line) => line.text.trim() !== ''))
     .map((row) => row.map((line) => line.text.trim()).join(' '))
     .join('\n');
+}
+
+/** Removes a leading "7." unless `text` is a numbered list. */
+export function removeProblemNumber(text: string): string {
+  const numberedLines = text.split('\n').filter((line) => PROBLEM_NUMBER_PATTERN.test(line));
+  return numberedLines.length === 1 ? text.replace(PROBLEM_NUMBER_PATTERN, '') : text;
 }
 
 /** Returns the area of `frame` under the union of `masks`, by inclusion and exclusion. */

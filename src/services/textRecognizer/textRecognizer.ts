@@ -1,0 +1,7 @@
+import type { RecognitionScript } from '../../domain/recognitionScripts';
+import type { RecognizedLine } from '../../domain/recognizedText';
+
+export interface TextRecognizer {
+  /** Runs on the device. `imageUri` must have no EXIF rotation. The lines come in any order. */
+  recognizeLines(imageUri: string, script: RecognitionScript): Promise<RecognizedLine[]>;
+}
