@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Frame } from '../../domain/geometry';
@@ -16,6 +16,8 @@ export type MaskedPhotoProps = {
   /** Shown on a mask that is large enough for it. */
   maskCaption?: string;
   maxHeight?: number;
+  /** Absolutely positioned overlays. */
+  children?: ReactNode;
 };
 
 /** A whole photo at its own aspect ratio, under opaque masks. */
@@ -25,6 +27,7 @@ export default function MaskedPhoto({
   masks = [],
   maskCaption,
   maxHeight = 360,
+  children,
 }: MaskedPhotoProps): ReactElement {
   const styles = useStyles();
   const aspectRatio = image.width / image.height;
@@ -41,6 +44,7 @@ export default function MaskedPhoto({
       {masks.map((mask, index) => (
         <PhotoMask key={index} frame={mask} caption={maskCaption} />
       ))}
+      {children}
     </View>
   );
 }

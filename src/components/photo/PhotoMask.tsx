@@ -9,6 +9,7 @@ import Icon from '../Icon';
 import Row from '../layout/Row';
 import { useLayoutSize } from '../layout/useLayoutSize';
 import Text from '../Text';
+import { getFramePosition } from './framePosition';
 
 const MIN_ICON_EDGE = 20;
 const MIN_CAPTION_WIDTH = 190;
@@ -28,15 +29,7 @@ export default function PhotoMask({ frame, caption }: PhotoMaskProps): ReactElem
       aria-label="Covered answer"
       gap="xs"
       onLayout={handleLayout}
-      style={[
-        styles.mask,
-        {
-          left: `${frame.left * 100}%`,
-          top: `${frame.top * 100}%`,
-          width: `${frame.width * 100}%`,
-          height: `${frame.height * 100}%`,
-        },
-      ]}
+      style={[styles.mask, getFramePosition(frame)]}
     >
       <ColorsOverrideContext value={lightColors}>
         {hasIcon && <Icon icon={EyeOff} size={15} color="accent" />}
@@ -52,7 +45,6 @@ export default function PhotoMask({ frame, caption }: PhotoMaskProps): ReactElem
 
 const styles = StyleSheet.create({
   mask: {
-    position: 'absolute',
     justifyContent: 'center',
     borderRadius: 6,
     borderWidth: 1,
