@@ -1,0 +1,13 @@
+import { type Directory, File } from 'expo-file-system';
+
+export function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+export function removeFileAtUri(uri: string): void {
+  removeIfPresent(new File(uri));
+}
+
+export function removeIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
