@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import TextButton from '../../../components/controls/TextButton';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import Text from '../../../components/Text';
+
+type EditorHeaderProps = { title: string; progress?: string };
+
+export default function EditorHeader({ title, progress }: EditorHeaderProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <ScreenHeader
+      title={title}
+      leading={<TextButton label="Cancel" onPress={navigation.goBack} />}
+      trailing={
+        progress !== undefined && (
+          <Text variant="caption" color="secondaryLabel" aria-live="polite">
+            {progress}
+          </Text>
+        )
+      }
+    />
+  );
+}
