@@ -1,0 +1,3 @@
+import type { Entitlement } from './entitlement';
+
+export type Account = { id: string; email: string; entitlement: Entitlement };
