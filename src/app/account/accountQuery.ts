@@ -1,0 +1,28 @@
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getAccount } from '../../api/account';
+import type { Schemas } from '../../api/schemas';
+import { useAccount } from './useAccount';
+import { useApiClient } from './useApiClient';
+
+const ACCOUNT_QUERY_KEY = 'account';
+
+/** Reads the account from the server. It has no data while signed out or after an offline launch. */
+export function useAccountQuery(): UseQueryResult<Schemas['Account']> {
+  const apiClient = useApiClient();
+  const accountId = useAccount()?.id;
+
+  return useQuery({
+    queryKey: [ACCOUNT_QUERY_KEY, accountId],
+    queryFn: () => getAccount(apiClient),
+    enabled: accountId !== undefined,
+    // The response from an earlier session must not replace the account of a new one.
+    gcTime: 0,
+  });
+}
+
+export async function refreshAccount(queryClient: QueryClient): Promise<void> {
+  // Invalidation alone would keep a first fetch that began before the change.
+  await queryClient.cancelQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+  await queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+}

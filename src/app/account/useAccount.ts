@@ -1,0 +1,7 @@
+import type { Account } from '../../domain/account';
+import { useSettings } from '../data/useSettings';
+
+/** Returns null while signed out. */
+export function useAccount(): Account | null {
+  return useSettings().account;
+}
