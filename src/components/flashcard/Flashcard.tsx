@@ -5,6 +5,7 @@ import Animated, { SlideInRight } from 'react-native-reanimated';
 import { useMistake } from '../../app/notebook/useMistake';
 import type { Mistake } from '../../domain/mistake';
 import { durations, spacing } from '../../styles/theme';
+import AnalysisPanel from '../ai/AnalysisPanel';
 import Button from '../controls/Button';
 import ScreenBody from '../layout/ScreenBody';
 import { useLayoutSize } from '../layout/useLayoutSize';
@@ -51,6 +52,7 @@ export default function Flashcard({ snapshot, children }: FlashcardProps): React
           {isRevealed && (
             <>
               <NotesCard notes={mistake.notes} />
+              <AnalysisPanel mistake={mistake} hidesUpsell />
             </>
           )}
         </Animated.View>

@@ -14,9 +14,14 @@ type Drawing = {
   clearDrawing(): void;
 };
 
+function formatPoint(x: number, y: number): string {
+  'worklet';
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+}
+
 export function useDrawing(isEnabled: boolean): Drawing {
   const path = useSharedValue(EMPTY_PATH);
-  const strokeMaxY = useSharedValue(0);
+  const touchMaxY = useSharedValue(0);
   const [maxY, setMaxY] = useState<number | null>(null);
 
   const gesture = Gesture.Pan()
@@ -27,22 +32,26 @@ export function useDrawing(isEnabled: boolean): Drawing {
     .minDistance(0)
     .onBegin(({ x, y }) => {
       // The short segment makes a tap visible as a dot.
-      path.set(`${path.get()}M${x.toFixed(1)} ${y.toFixed(1)}h0.1`);
-      strokeMaxY.set(Math.max(strokeMaxY.get(), y));
+      path.set(`${path.get()}M${formatPoint(x, y)}h0.1`);
+      touchMaxY.set(Math.max(touchMaxY.get(), y));
     })
     .onChange(({ x, y, changeX, changeY }) => {
       // Curves between the midpoints of successive touches join without corners.
-      const coordinates = [x - changeX, y - changeY, x - changeX / 2, y - changeY / 2];
-      path.set(`${path.get()}Q${coordinates.map((value) => value.toFixed(1)).join(' ')}`);
-      strokeMaxY.set(Math.max(strokeMaxY.get(), y));
+      const previousPoint = formatPoint(x - changeX, y - changeY);
+      const midpoint = formatPoint(x - changeX / 2, y - changeY / 2);
+      path.set(`${path.get()}Q${previousPoint} ${midpoint}`);
+      touchMaxY.set(Math.max(touchMaxY.get(), y));
+    })
+    .onEnd(({ x, y }, isSuccessful) => {
+      if (isSuccessful) path.set(`${path.get()}L${formatPoint(x, y)}`);
     })
     .onFinalize(() => {
-      scheduleOnRN(setMaxY, strokeMaxY.get());
+      scheduleOnRN(setMaxY, touchMaxY.get());
     });
 
   function clearDrawing(): void {
     path.set(EMPTY_PATH);
-    strokeMaxY.set(0);
+    touchMaxY.set(0);
     setMaxY(null);
   }
 

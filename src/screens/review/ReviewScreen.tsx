@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useToday } from '../../app/core/todayContext';
 import { useDatabaseQuery } from '../../app/data/useDatabaseQuery';
+import CaptureButton from '../../components/capture/CaptureButton';
 import Chip from '../../components/controls/Chip';
 import Screen from '../../components/layout/Screen';
 import ScreenBody from '../../components/layout/ScreenBody';
@@ -49,6 +50,7 @@ export default function ReviewScreen(): ReactElement {
           )
         }
       </QueryContent>
+      <CaptureButton />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useMistakePages } from '../../../app/notebook/useMistakePages';
 import ChipRow from '../../../components/controls/ChipRow';
 import ChoiceChips, { NO_FILTER_CHOICE } from '../../../components/controls/ChoiceChips';
 import MistakeList from '../../../components/mistake/MistakeList';
+import QueryContent from '../../../components/states/QueryContent';
 import Text from '../../../components/Text';
 import type { ReviewOverview } from '../../../database/reviews/reviewOverview';
 import type { MistakeSummary } from '../../../domain/mistake';
@@ -60,7 +61,14 @@ export default function ReviewDashboard({ overview }: { overview: ReviewOverview
     </View>
   );
 
-  return <MistakeList ref={listRef} pages={pages} ListHeaderComponent={header} />;
+  return (
+    <MistakeList
+      ref={listRef}
+      pages={pages}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryContent query={pages}>{() => null}</QueryContent>}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
