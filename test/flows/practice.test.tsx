@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveAnalysis } from '../../src/database/analyses/analyses';
 import { setMistakeDeleted } from '../../src/database/mistakes/mistakeWrites';
 import { listReviewLogs } from '../../src/database/reviews/reviewHistory';
-import { getSchedule } from '../builders/mistakes';
-import { openTab, pressButton, pressControl, selectChoice } from '../helpers/app';
+import { getSchedule, insertMistake } from '../builders/mistakes';
+import { createSubscriberDevice } from '../builders/subscriber';
+import { CANNED_ANALYSIS } from '../fakes/fakeServer';
+import { launchApp, openTab, pressButton, pressControl, selectChoice } from '../helpers/app';
 import {
   answerCard,
   launchWithDueMistakes,
   pressFooterButton,
+  revealAnswer,
   startReview,
 } from '../helpers/review';
 
@@ -47,6 +51,10 @@ describe('the setup', () => {
     await pressControl('switch', 'Include mastered');
 
     expect(await screen.findByText(/^4 matches/)).toBeOnTheScreen();
+  });
+
+  test('offers Errata Plus to a free user in place of weak points', async () => {
+    expect(await screen.findByRole('button', { name: 'Unlock with Errata Plus' })).toBeEnabled();
   });
 
   test('cannot start when no mistake matches', async () => {
@@ -94,6 +102,32 @@ test('"Practice these" takes the mistakes of a filtered list', async () => {
 
   await screen.findByText('Work it out');
   expect(screen.getByText('Problem A')).toBeOnTheScreen();
+});
+
+describe('a subscriber with an analyzed mistake', () => {
+  beforeEach(async () => {
+    const device = await createSubscriberDevice();
+    await insertMistake(device.database, { problemText: 'Problem A' });
+    const analyzedId = await insertMistake(device.database, { problemText: 'Problem B' });
+    const analysis = { ...CANNED_ANALYSIS, cause: 'Swapped signs', knowledgePoints: ['factoring'] };
+    await device.database.runTransaction((transaction) =>
+      saveAnalysis(transaction, analyzedId, analysis),
+    );
+    await launchApp(device);
+    await openPracticeSetup();
+    await selectChoice('factoring');
+    await pressButton('Practice 1 mistake');
+  });
+
+  test('can practice its weak point', async () => {
+    expect(await screen.findByText('Problem B')).toBeOnTheScreen();
+  });
+
+  test('sees the analysis on the answer side', async () => {
+    await revealAnswer();
+
+    expect(await screen.findByText('Swapped signs')).toBeOnTheScreen();
+  });
 });
 
 describe('a practice', () => {

@@ -2,11 +2,10 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import type { MistakeFilter } from '../../domain/mistake';
 import type { Reader } from '../database';
+import { aggregateWeakness } from '../insights/weakness';
 import { buildFilterCondition } from '../mistakes/mistakeFilter';
 import { mistakes } from '../schema/mistakes';
 import { reviewSchedules } from '../schema/reviews';
-
-const weakness = sql`(${reviewSchedules.lapses} + (${reviewSchedules.status} != 'mastered')) / (${reviewSchedules.repetitions} + 1.0)`;
 
 /** Of two equally weak mistakes, the one forgotten more often comes first, then the one due sooner. */
 export async function listWeakestMistakeIds(
@@ -19,7 +18,13 @@ export async function listWeakestMistakeIds(
     .from(mistakes)
     .innerJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
     .where(buildFilterCondition(filter))
-    .orderBy(desc(weakness), desc(reviewSchedules.lapses), reviewSchedules.dueAt, mistakes.id)
+    .groupBy(mistakes.id)
+    .orderBy(
+      desc(aggregateWeakness),
+      desc(reviewSchedules.lapses),
+      reviewSchedules.dueAt,
+      mistakes.id,
+    )
     .limit(limit);
   return rows.map(({ id }) => id);
 }

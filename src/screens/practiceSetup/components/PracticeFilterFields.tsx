@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useLabels } from '../../../app/notebook/useLabels';
 import { ERROR_TYPE_NAMES, ERROR_TYPES, type MistakeFilter } from '../../../domain/mistake';
 import FilterField from './FilterField';
+import WeakPointField from './WeakPointField';
 
 const ERROR_TYPE_CHOICES = ERROR_TYPES.map((id) => ({ id, name: ERROR_TYPE_NAMES[id] }));
 
@@ -34,6 +35,10 @@ export default function PracticeFilterFields({
         choices={ERROR_TYPE_CHOICES}
         selectedId={filter.errorType}
         onSelect={(errorType) => onChange({ ...filter, errorType })}
+      />
+      <WeakPointField
+        selectedId={filter.knowledgePoint}
+        onSelect={(knowledgePoint) => onChange({ ...filter, knowledgePoint })}
       />
     </>
   );
