@@ -1,32 +1,34 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { type FocusEvent, View } from 'react-native';
+import { type FocusEvent, type PointerEvent, View } from 'react-native';
 
 import { AuthenticateProvider } from '../../app/lock/authenticateContext';
+import { ContentHiddenProvider } from '../../app/lock/contentHiddenContext';
 import { useAppLock } from '../../app/lock/useAppLock';
 import Mascot from '../../components/mascot/Mascot';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import LockScreen from './LockScreen';
+
+/** `pointerEvents` stops neither `autoFocus` nor a hardware keyboard, whose Enter key is a click. */
+const KEYBOARD_BLOCKING_PROPS = {
+  onFocus: (event: FocusEvent) => event.target.blur(),
+  onClickCapture: (event: PointerEvent) => event.stopPropagation(),
+};
 
 /** Hides `children` behind the lock. They stay mounted, so unlocking returns to any open draft. */
 export default function LockGate({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { isLocked, isContentHidden, lastResult, authenticate, requestUnlock } = useAppLock();
 
-  // A hidden field can still get focus, from `autoFocus` or a hardware keyboard.
-  function handleContentFocus(event: FocusEvent): void {
-    if (isLocked) event.target.blur();
-  }
-
   return (
     <AuthenticateProvider value={authenticate}>
       <View
         aria-hidden={isContentHidden}
         collapsable={false}
-        onFocus={handleContentFocus}
         style={[styles.content, isContentHidden && styles.hidden]}
+        {...(isLocked && KEYBOARD_BLOCKING_PROPS)}
       >
-        {children}
+        <ContentHiddenProvider value={isContentHidden}>{children}</ContentHiddenProvider>
       </View>
       {isContentHidden && (
         <View style={styles.overlay}>

@@ -53,11 +53,7 @@ export default function ReminderRow(): ReactElement {
           onPress={sheet.open}
         />
       )}
-      <Sheet
-        title={TITLE}
-        message="You’ll only be reminded on days when something is due."
-        {...sheet.props}
-      >
+      <Sheet title={TITLE} message="Sent only on days when something is due." {...sheet.props}>
         <ReminderForm
           savedTime={reminder.time}
           onSave={handleSave}
