@@ -46,7 +46,7 @@ def record_message(mail_directory: Path, message: Message) -> None:
 
 
 def run_gunicorn(settings: DevSettings) -> int:
-    """Serve the API until this process receives SIGINT or SIGTERM, and return the exit code."""
+    """Serve the API until this process receives a termination signal, and return the exit code."""
     arguments = [
         "gunicorn",
         f"--bind={settings.dev_api_host}:{settings.dev_api_port}",
@@ -55,7 +55,7 @@ def run_gunicorn(settings: DevSettings) -> int:
         "dev.app:create_dev_app()",
     ]
     with run_module(arguments) as process:
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
+        for signal_number in (signal.SIGHUP, signal.SIGINT, signal.SIGTERM):
             signal.signal(signal_number, lambda *_: process.terminate())
         return process.wait()
 

@@ -2,6 +2,7 @@ from contextlib import ExitStack
 
 import httpx
 import pytest
+import trustme
 
 from dev.model_server import run_model_server
 from dev.smtp_sink import run_smtp_sink
@@ -28,12 +29,19 @@ def model():
 
 
 @pytest.fixture(scope="session")
-def environment(app_store, model):
+def trusted_authority():
+    return trustme.CA()
+
+
+@pytest.fixture(scope="session")
+def environment(app_store, model, trusted_authority):
     with (
+        trusted_authority.cert_pem.tempfile() as authority_path,
         run_model_server(0, model.handle_request) as model_url,
         create_environment(app_store, model_url) as environment,
     ):
-        yield environment
+        # This also spares each test's app from loading the system's CA bundle.
+        yield environment | {"SSL_CERT_FILE": authority_path}
 
 
 @pytest.fixture(scope="session")

@@ -12,7 +12,7 @@ from errata.analysis.reply_parsing import extract_json_object
 from errata.errors import ApiError, ErrorCode
 from errata.settings import Settings
 
-MAX_CONTENT_LENGTH = 100_000
+MAX_REPLY_LENGTH = 100_000
 
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
@@ -25,7 +25,7 @@ class ModelError(ApiError):
 
 
 class ChatMessage(BaseModel):
-    content: Annotated[str, Field(max_length=MAX_CONTENT_LENGTH)]
+    content: Annotated[str, Field(max_length=MAX_REPLY_LENGTH)]
 
 
 class ChatChoice(BaseModel):

@@ -11,10 +11,9 @@ BACKSLASH_PATTERN = re.compile(
         ["\\/]
       | u[0-9a-fA-F]{4}
       | [bfrt] (?![a-z])
-      | n (?! (?:abla|cong|e[gq]|earrow|ewline|exists|[gl]eq|gtr|less|mid|ot|otin|parallel
-                |(?:left|right)arrow|sim|su[bp]seteq) (?![a-z]) )
-          # A line can begin with e, i or u, so `\ne`, `\ni` and `\nu` need a closing dollar sign.
-          (?! [eiu] (?![a-z]) [^$"]* (?<!\s) \$ (?!\$) )
+      | n (?! (?:abla|[gl]?eq|otin|su[bp]seteq) (?![a-z]) )
+          # A line can begin with these letters, so they are TeX only before a closing dollar sign.
+          (?! (?:e|eg|exists|i|less|mid|ot|parallel|u) (?![a-z]) [^$"]* (?<!\s) \$ (?!\$) )
     ))
     | \\
     """,

@@ -16,6 +16,7 @@ blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
 
 # The `path` converter lets a name with a slash reach validation, which names the cause.
 FILE_RULE = "/files/<path:name>"
+# A view receives both Flask's raw `name` and the validated `path`.
 validate_file_name = blueprint.input(FilePath, location="path", arg_name="path")
 
 ETAG_HEADER = {"ETag": {"required": True, "schema": {"type": "string"}}}

@@ -3,8 +3,6 @@ from typing import Annotated
 from apiflask.fields import UploadFile
 from pydantic import BaseModel, Field
 
-from errata.schemas import CamelCaseModel
-
 FILE_NAME_PATTERN = (
     r"^v[0-9]{1,20}"  # format
     r"\.[A-Za-z]{1,64}"  # kind
@@ -31,6 +29,5 @@ class FileListHeaders(BaseModel):
     if_none_match: str = ""
 
 
-class FileList(CamelCaseModel):
-    names: list[str]
-    """Every file name of the account, in no particular order."""
+class FileList(BaseModel):
+    names: list[str] = Field(description="Every file name of the account, in no particular order.")

@@ -16,7 +16,9 @@ def find_version(user_id: UUID) -> UUID | None:
 
 
 def list_names(user_id: UUID) -> list[str]:
-    return list(db.session.scalars(select(SyncFile.name).where(SyncFile.user_id == user_id)))
+    # One string decodes faster than a row or an array item for each name. Names have no spaces.
+    query = select(func.aggregate_strings(SyncFile.name, " ")).where(SyncFile.user_id == user_id)
+    return (db.session.scalar(query) or "").split()
 
 
 def read_file(user_id: UUID, name: str) -> bytes | None:
@@ -25,9 +27,10 @@ def read_file(user_id: UUID, name: str) -> bytes | None:
 
 def write_file(user_id: UUID, name: str, content: bytes, quota_bytes: int) -> None:
     """Create or replace a file, or raise ApiError if that would exceed `quota_bytes`."""
-    deleted_bytes = _delete_row(user_id, name) or 0
-    inserted_bytes = _insert_row(user_id, name, content) or 0
-    if _record_change(user_id, inserted_bytes - deleted_bytes) > quota_bytes:
+    added_bytes = _insert_row(user_id, name, content)
+    if added_bytes is None:
+        added_bytes = _replace_row(user_id, name, content)
+    if _record_change(user_id, added_bytes) > quota_bytes:
         db.session.rollback()
         raise ApiError(
             ErrorCode.STORAGE_QUOTA_EXCEEDED, f"An account can store at most {quota_bytes} bytes"
@@ -53,7 +56,7 @@ def _delete_row(user_id: UUID, name: str) -> int | None:
 
 
 def _insert_row(user_id: UUID, name: str, content: bytes) -> int | None:
-    """Return the size of the inserted file, or None if a concurrent upload of `name` won."""
+    """Return the size of the inserted file, or None if `name` already exists."""
     size: int | None = db.session.scalar(
         insert(SyncFile)
         .values(user_id=user_id, name=name, content=content)
@@ -61,6 +64,13 @@ def _insert_row(user_id: UUID, name: str, content: bytes) -> int | None:
         .returning(func.octet_length(SyncFile.content))
     )
     return size
+
+
+def _replace_row(user_id: UUID, name: str, content: bytes) -> int:
+    """Return the change in size. Either step does nothing if a concurrent request did it first."""
+    deleted_bytes = _delete_row(user_id, name) or 0
+    inserted_bytes = _insert_row(user_id, name, content) or 0
+    return inserted_bytes - deleted_bytes
 
 
 def _record_change(user_id: UUID, added_bytes: int) -> int:

@@ -1,4 +1,4 @@
-"""Who may upload a file, and how large it may be."""
+"""Authorization and size limits of uploads."""
 
 from collections.abc import Callable
 from functools import wraps
@@ -25,7 +25,7 @@ R = TypeVar("R")
 
 
 def authorize_upload(view: Callable[P, R]) -> Callable[P, R]:
-    """Decorate `view` to respond with 402 before reading the body, or else accept a large one."""
+    """Decorate `view` to check the entitlement, then raise the size limit of the request body."""
 
     @wraps(view)
     def check_upload(*args: P.args, **kwargs: P.kwargs) -> R:
@@ -48,7 +48,7 @@ def read_upload(file: FileStorage) -> bytes:
 
 
 def get_quota_bytes(kind: str) -> int:
-    # The app writes its erasure record before it deletes any file, so a full account needs room.
+    # The app writes its erasure record before it deletes any file, so it may exceed the quota.
     return QUOTA_BYTES + MAX_FILE_BYTES if kind == ERASURE_KIND else QUOTA_BYTES
 
 

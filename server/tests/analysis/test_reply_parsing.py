@@ -27,6 +27,7 @@ def test_restores_unescaped_tex(text):
         *TEX_SAMPLES,
         r"$\begin{cases} x \\ y \end{cases}$",
         "First line\nequals the second",
+        "They are\nparallel lines, so $a = b$",
         "Substitute:\nu = 3, so $x = 1$",
         "Cases:\ni) $x > 0$",
         'Say "théorème" {"a": 1} 方程',

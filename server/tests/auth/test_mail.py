@@ -15,42 +15,36 @@ def environment_overrides():
     return {"MAIL_USE_TLS": "true", "MAIL_USERNAME": "errata", "MAIL_PASSWORD": "password"}
 
 
-@pytest.fixture
-def authority():
-    return trustme.CA()
+def authenticate_login(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=tuple(credentials) == (b"errata", b"password"), handled=False)
 
 
-@pytest.fixture
-def messages(app, authority):
-    """The mail that reaches a server that requires STARTTLS and a login."""
-
-    def authenticate(_server, _session, _envelope, _mechanism, credentials):
-        return AuthResult(success=tuple(credentials) == (b"errata", b"password"), handled=False)
-
+def send_over_tls(app, authority):
+    """Send one message to a server that requires STARTTLS and a login; return what it received."""
     tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     authority.issue_cert("127.0.0.1").configure_cert(tls_context)
     messages = []
-    with run_smtp_sink(
+    smtp_sink = run_smtp_sink(
         app.config["MAIL_PORT"],
         messages.append,
         tls_context=tls_context,
         auth_required=True,
-        authenticator=authenticate,
-    ):
-        yield messages
-
-
-def test_logs_in_over_tls_with_a_trusted_certificate(app, messages, authority, monkeypatch):
-    with authority.cert_pem.tempfile() as certificate_path, app.app_context():
-        monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
+        authenticator=authenticate_login,
+    )
+    with smtp_sink, app.app_context():
         mail.send_mail(EMAIL, "Subject", "Body")
+    return messages
+
+
+def test_logs_in_over_tls_with_a_trusted_certificate(app, trusted_authority):
+    messages = send_over_tls(app, trusted_authority)
 
     assert [message["Subject"] for message in messages] == ["Subject"]
 
 
-def test_rejects_an_untrusted_certificate(app, messages):
-    with app.app_context(), pytest.raises(ssl.SSLCertVerificationError):
-        mail.send_mail(EMAIL, "Subject", "Body")
+def test_rejects_an_untrusted_certificate(app):
+    with pytest.raises(ssl.SSLCertVerificationError):
+        send_over_tls(app, trustme.CA())
 
 
 def test_times_out_when_the_server_sends_no_greeting(app, monkeypatch):
