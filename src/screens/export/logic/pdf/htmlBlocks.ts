@@ -22,7 +22,7 @@ export function renderHeader(caption: string, title: string, details: string): s
 }
 
 export function renderArticle({ number }: Entry, blocks: string[]): string {
-  return `<article><span class="number">${number}.</span>${blocks.join('')}</article>`;
+  return `<article><div class="number">${number}.</div>${blocks.join('')}</article>`;
 }
 
 /** Renders the text and the photo of a problem or an answer. Returns '' when it has neither. */

@@ -30,8 +30,9 @@ const ENTRY_RULES = `
   /* The first article may break, so that a long one does not leave the header alone on a page. */
   article + article, .heading, .columns, .answer, .work-area { break-inside: avoid; }
   article > p { font-size: 11.5pt; }
+  /* Unlike a float, this keeps the number before its entry in the text of the PDF. */
   .number {
-    float: left; margin-left: -30pt; font: 800 11.5pt/17pt ${SANS_SERIF}; color: ${colors.accent};
+    height: 0; margin-left: -30pt; font: 800 11.5pt/17pt ${SANS_SERIF}; color: ${colors.accent};
   }
   /* An inline block never breaks, so a photo and its masks stay on one page. */
   figure { display: inline-block; position: relative; vertical-align: top; max-width: 100%; margin-top: 8pt; }
