@@ -1,7 +1,7 @@
 import { listVersionsAfter } from '../database/sync/recordQueries';
 import type { RecordKind } from '../database/sync/recordSchema';
 import { RECORD_KINDS } from '../database/sync/recordTables';
-import { processInChunks } from '../lib/chunks';
+import { processInChunks, yieldToEventLoop } from '../lib/chunks';
 import { formatFileName, parseFileName, type RecordFile } from './fileNames';
 import { type SyncRun, throwIfAborted } from './syncContext';
 

@@ -75,8 +75,9 @@ async function loadRecordStates(
 
   const versions = await getVersions(database, kind, ids);
   const erasedIds = await findErasedIds(database, ids);
-  const expiredDependents = await findObsoleteDependents(database, expiredFilter, ids);
   const expiringDependents = await findObsoleteDependents(database, expiringFilter, ids);
+  const expiringIds = [...expiringDependents.keys()];
+  const expiredDependents = await findObsoleteDependents(database, expiredFilter, expiringIds);
   const undoableIds =
     kind === 'mistake' ? await listUndoableDeletionIds(database, clock.now()) : [];
 

@@ -9,14 +9,14 @@ const MAX_PARALLEL_TRANSFERS = 6;
 /** A batch is held in memory and saved in one transaction, which the user's queries wait for. */
 const BATCH_SIZES: Record<RecordKind, number> = {
   erasure: 1,
-  subject: 20,
-  tag: 20,
+  subject: 12,
+  tag: 12,
   image: 4,
-  note: 20,
-  analysis: 20,
-  review: 50,
-  mistake: 12,
-  summary: 20,
+  note: 12,
+  analysis: 12,
+  review: 30,
+  mistake: 6,
+  summary: 12,
 };
 
 /** Runs one phase of a sync, a batch at a time, and reports its progress. */

@@ -44,7 +44,7 @@ export async function findObsoleteDependents(
   ids: string[],
 ): Promise<Map<string, Dependent>> {
   const dependents = new Map<string, Dependent>();
-  if (!DEPENDENT_KINDS.includes(filter.kind)) return dependents;
+  if (ids.length === 0 || !DEPENDENT_KINDS.includes(filter.kind)) return dependents;
 
   for (const table of [RECORD_TABLES[filter.kind], purgedDependents]) {
     const condition = sql`${isOneOf(table.id, ids)} and (${isObsolete(table, filter)})`;
