@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 
+import AccountMonitor from './src/app/account/AccountMonitor';
 import PlatformProviders from './src/app/core/PlatformProviders';
 import DataProviders from './src/app/data/DataProviders';
+import StoreMonitor from './src/app/subscription/StoreMonitor';
 import ErrorBoundary from './src/components/states/ErrorBoundary';
 import AppNavigation from './src/navigation/AppNavigation';
+import LockGate from './src/screens/lock/LockGate';
 import RecoveryScreen from './src/screens/recovery/RecoveryScreen';
 import type { Services } from './src/services/services';
 
@@ -12,7 +15,11 @@ export default function App({ services }: { services: Services }): ReactElement 
     <PlatformProviders services={services}>
       <ErrorBoundary fallback={RecoveryScreen} onError={services.crashReporter.reportError}>
         <DataProviders>
-          <AppNavigation />
+          <AccountMonitor />
+          <StoreMonitor />
+          <LockGate>
+            <AppNavigation />
+          </LockGate>
         </DataProviders>
       </ErrorBoundary>
     </PlatformProviders>

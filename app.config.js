@@ -62,5 +62,6 @@ module.exports = {
       },
     ],
     'expo-sqlite',
+    require.resolve('./plugins/withNotificationIcon'),
   ],
 };

@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGE_PREFIXES = [
   '@shopify',
   'd3-',
   'lucide-react-native',
+  'marked',
   'p-map',
   'standard-navigation',
 ];

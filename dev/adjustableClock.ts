@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { createEmitter } from '../src/lib/createEmitter';
 import type { LifecycleState } from '../src/services/appLifecycle/appLifecycle';
 import { reactNativeAppLifecycle } from '../src/services/appLifecycle/reactNativeAppLifecycle';
+import { systemClock } from '../src/services/clock/clock';
 import type { Services } from '../src/services/services';
 import type { DevAction, DevSection, DevStorage } from './devEnvironment';
 
@@ -13,9 +14,9 @@ const OFFSET_KEY = 'clockOffsetMs';
 /** To the app, advancing this clock looks like spending that time in the background. */
 export function createAdjustableClock(
   storage: DevStorage,
-): Pick<Services, 'clock' | 'appLifecycle'> & { section: DevSection } {
+): Pick<Services, 'clock' | 'appLifecycle'> & { section: DevSection; resumeApp(): void } {
   let offsetMs = Number(storage.getItem(OFFSET_KEY));
-  const clock = { now: () => Date.now() + offsetMs };
+  const clock = { ...systemClock, now: () => Date.now() + offsetMs };
   const lifecycle = createEmitter<LifecycleState>();
   reactNativeAppLifecycle.subscribe(lifecycle.emit);
 
@@ -33,6 +34,7 @@ export function createAdjustableClock(
   return {
     clock,
     appLifecycle: { getState: reactNativeAppLifecycle.getState, subscribe: lifecycle.subscribe },
+    resumeApp: () => setTime(clock.now()),
     section: {
       title: 'Clock',
       getStatus: () => format(clock.now(), 'EEE, MMM d, yyyy'),

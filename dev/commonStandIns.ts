@@ -1,19 +1,27 @@
+import { createNetworkApiTransport } from '../src/services/apiTransport/networkApiTransport';
 import type { Services } from '../src/services/services';
 import { createAdjustableClock } from './adjustableClock';
 import type { DevSection, DevStorage } from './devEnvironment';
+import { getDevApiBaseUrl, testLoginSection } from './devServer';
+import { createFakeBilling } from './fakeBilling';
 import { sampleNotebookSection } from './sampleNotebook/loadSampleNotebook';
 
 type CommonStandIns = {
-  services: Pick<Services, 'appLifecycle' | 'clock'>;
+  services: Pick<Services, 'apiTransport' | 'appLifecycle' | 'billing' | 'clock'>;
   sections: DevSection[];
+  /** Sends the app to the background and back. */
+  resumeApp(): void;
 };
 
 /** Creates the stand-ins and panel sections that phones and browsers share. */
 export function createCommonStandIns(storage: DevStorage): CommonStandIns {
-  const { appLifecycle, clock, section: clockSection } = createAdjustableClock(storage);
+  const { appLifecycle, clock, resumeApp, section: clockSection } = createAdjustableClock(storage);
+  const { billing, sections: billingSections } = createFakeBilling(storage, clock);
+  const apiTransport = createNetworkApiTransport(getDevApiBaseUrl());
 
   return {
-    services: { appLifecycle, clock },
-    sections: [sampleNotebookSection, clockSection],
+    services: { apiTransport, appLifecycle, billing, clock },
+    resumeApp,
+    sections: [sampleNotebookSection, clockSection, testLoginSection, ...billingSections],
   };
 }

@@ -1,27 +1,58 @@
 import { loadFormulaRenderer } from '../../src/lib/renderFormula';
+import { expoCamera } from '../../src/services/camera/expoCamera';
+import { createNetInfoConnectivity } from '../../src/services/connectivity/netInfoConnectivity';
+import { createExpoImageProcessor } from '../../src/services/imageProcessor/expoImageProcessor';
 import { expoLocale } from '../../src/services/locale/expoLocale';
+import { expoPhotoLibrary } from '../../src/services/photoLibrary/expoPhotoLibrary';
 import { openExpoSqlConnection } from '../../src/services/sqlite/expoSqlConnection';
 import { createCommonStandIns } from '../commonStandIns';
 import type { DevEnvironment } from '../devEnvironment';
+import { createBlobTemporaryFiles } from './blobTemporaryFiles';
+import { createBrowserAuthenticator } from './browserAuthenticator';
 import { browserLinking } from './browserLinking';
+import { createBrowserNotifications } from './browserNotifications';
+import { browserSecureStore } from './browserSecureStore';
+import { browserPrinter, browserSharing } from './browserSharing';
+import BrowserTimePicker from './BrowserTimePicker';
 import { openCacheDocumentStore } from './cacheDocumentStore';
+import { createTesseractTextRecognizer } from './tesseractTextRecognizer';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   // In a browser MathJax is a separate download, which would fail once the page is offline.
   void loadFormulaRenderer();
+  // On a phone, a multiline input grows with its text and the back camera is not mirrored.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content } video { transform: none !important }</style>',
+  );
   const common = createCommonStandIns(localStorage);
+  const authenticator = createBrowserAuthenticator(common.resumeApp);
+  const notifications = createBrowserNotifications(common.resumeApp);
 
   return {
     services: {
       ...common.services,
+      appSwitcherProtection: { enable: async () => undefined, disable: async () => undefined },
+      authenticator,
+      camera: expoCamera,
+      connectivity: createNetInfoConnectivity(),
       crashReporter: { reportError: (error) => console.warn(error), setUserId: () => undefined },
       createId: () => crypto.randomUUID(),
       documentStore: await openCacheDocumentStore(),
       haptics: { playFeedback: () => undefined },
+      imageProcessor: createExpoImageProcessor((uri) => URL.revokeObjectURL(uri)),
       linking: browserLinking,
       locale: expoLocale,
+      notifications,
       openSqlConnection: openExpoSqlConnection,
+      photoLibrary: expoPhotoLibrary,
+      printer: browserPrinter,
+      secureStore: browserSecureStore,
+      sharing: browserSharing,
+      temporaryFiles: createBlobTemporaryFiles(),
+      textRecognizer: createTesseractTextRecognizer(),
+      TimePicker: BrowserTimePicker,
     },
-    sections: [...common.sections],
+    sections: [...common.sections, ...authenticator.sections, ...notifications.sections],
   };
 }

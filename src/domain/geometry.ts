@@ -1,3 +1,5 @@
+export type Point = { x: number; y: number };
+
 export type Size = { width: number; height: number };
 
 /** A rectangle whose origin is the top left corner of an image. */

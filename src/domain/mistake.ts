@@ -15,6 +15,12 @@ export const ERROR_TYPE_NAMES: Record<ErrorType, string> = {
   other: 'Other',
 };
 
+export const STATUS_NAMES: Record<MistakeStatus, string> = {
+  new: 'New',
+  learning: 'Learning',
+  mastered: 'Mastered',
+};
+
 export const MAX_TEXT_LENGTH = 5000;
 export const MAX_ANSWER_LENGTH = 2000;
 

@@ -1,3 +1,4 @@
+import type { Account } from './account';
 import type { RecognitionScript } from './recognitionScripts';
 
 /** Settings belong to one device and are never synced. Instants are epoch milliseconds. */
@@ -10,13 +11,15 @@ export type Settings = {
   hasRequestedNotifications: boolean;
   /** Null follows the device language. */
   recognitionScript: RecognitionScript | null;
+  /** The store's half of the entitlement; `getEntitlement` adds that of the account. */
   entitlementActive: boolean;
   entitlementExpiresAt: number | null;
-  /** False until the first sign-in. The iOS keychain can hold a token from an earlier install. */
-  hasSignedIn: boolean;
-  hasAiConsent: boolean;
+  /** The signed-in account as the server last reported it, or null while signed out. */
+  account: Account | null;
   syncEnabled: boolean;
   lastSyncAt: number | null;
+  /** When the user deleted all data, for as long as the synced copies remain to be erased. */
+  pendingErasureAt: number | null;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -27,8 +30,8 @@ export const DEFAULT_SETTINGS: Settings = {
   recognitionScript: null,
   entitlementActive: false,
   entitlementExpiresAt: null,
-  hasSignedIn: false,
-  hasAiConsent: false,
+  account: null,
   syncEnabled: false,
   lastSyncAt: null,
+  pendingErasureAt: null,
 };

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
+import { useReminderScheduler } from '../app/reminders/useReminderScheduler';
 import SheetHost from '../components/sheets/SheetHost';
 import ToastHost from '../components/toasts/ToastHost';
 import { type Colors, darkColors } from '../styles/theme';
@@ -10,6 +11,7 @@ import RootNavigator from './RootNavigator';
 export default function AppNavigation(): ReactElement {
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
+  useReminderScheduler();
 
   return (
     <NavigationContainer theme={theme}>

@@ -63,6 +63,18 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+/** Fills of charts and graph nodes, in both appearances. `label` is the text on such a fill. */
+export const chartColors = {
+  positive: '#2EBD8A',
+  warning: '#F5A623',
+  negative: '#EF5B7C',
+  blue: '#5E82FF',
+  purple: '#A463F2',
+  teal: '#14A5C6',
+  gray: '#7A8499',
+  label: lightColors.label,
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { small: 10, input: 14, card: 20, hero: 24, sheet: 28, pill: 999 } as const;

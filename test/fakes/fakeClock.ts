@@ -6,14 +6,19 @@ export const TEST_START_TIME = '2026-03-09T10:00';
 
 export function createFakeClock(startTime = TEST_START_TIME) {
   let time = new Date(startTime);
+  let uptimeMs = 0;
 
   return {
     now: () => time.getTime(),
+    getUptime: () => uptimeMs,
+    /** Leaves the uptime unchanged, like setting the clock or letting the device sleep. */
     setTime(localTime: string) {
       time = new Date(localTime);
     },
     advanceTime(duration: Duration) {
-      time = add(time, duration);
+      const nextTime = add(time, duration);
+      uptimeMs += nextTime.getTime() - time.getTime();
+      time = nextTime;
     },
   };
 }

@@ -1,6 +1,7 @@
 import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
+import { failInterruptedAnalysisRequests } from '../../database/analyses/analysisRequests';
 import { type Database, openDatabase } from '../../database/database';
 import type { Services } from '../../services/services';
 import { useServices } from '../core/servicesContext';
@@ -32,6 +33,7 @@ export default function DataProviders({ children }: { children: ReactNode }): Re
 
 async function openDataSources(services: Services): Promise<DataSources> {
   const database = await openDatabase(services);
+  await failInterruptedAnalysisRequests(database);
   const queryClient = createQueryClient(database, services.crashReporter);
   // The first frame depends on the settings, because it may have to be the lock screen.
   await queryClient.fetchQuery(createSettingsQuery(database));

@@ -5,6 +5,8 @@ import Chip from './Chip';
 /** A subject or a tag is a choice as it is. */
 export type Choice<Id> = { id: Id; name: string; color?: string };
 
+export const NO_FILTER_CHOICE: Choice<undefined> = { id: undefined, name: 'All' };
+
 export type ChoiceProps<Id> = {
   choices: readonly Choice<Id>[];
   selectedId: Id | undefined;

@@ -1,16 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Text from '../Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export default function InlineError({ message }: { message: string }): ReactElement {
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Row accessible role="alert">

@@ -7,9 +7,11 @@ import { useColors } from '../../styles/useColors';
 import FormulaText from '../FormulaText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
+import Text from '../Text';
 
 type NoticeProps = {
   icon: LucideIcon;
+  title?: string;
   message: string;
   tone?: Tone;
   /** An action, such as a `TextButton`. */
@@ -18,6 +20,7 @@ type NoticeProps = {
 
 export default function Notice({
   icon,
+  title,
   message,
   tone = 'accent',
   children,
@@ -29,6 +32,11 @@ export default function Notice({
     <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={18} color={foreground} />
       <View style={styles.message}>
+        {title !== undefined && (
+          <Text variant="bodyStrong" color={foreground}>
+            {title}
+          </Text>
+        )}
         <FormulaText variant="caption" color={foreground}>
           {message}
         </FormulaText>

@@ -1,14 +1,25 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Analysis } from '../../domain/analysis';
 import { normalizeName } from '../../domain/text';
 import type { Reader, Transaction } from '../database';
-import { analyses, analysisRequests, mistakeKnowledgePoints } from '../schema/analyses';
+import { analyses, mistakeKnowledgePoints } from '../schema/analyses';
 import { createVersion, incrementVersion } from '../versions';
+import { deleteAnalysisRequest } from './analysisRequests';
 
-export async function getAnalysis({ orm }: Reader, mistakeId: string): Promise<Analysis | null> {
-  const [analysis] = await orm
+export async function getAnalysis(reader: Reader, mistakeId: string): Promise<Analysis | null> {
+  const analysesByMistakeId = await getAnalyses(reader, [mistakeId]);
+  return analysesByMistakeId.get(mistakeId) ?? null;
+}
+
+/** Returns the analyses that exist, keyed by mistake id. */
+export async function getAnalyses(
+  { orm }: Reader,
+  mistakeIds: string[],
+): Promise<Map<string, Analysis>> {
+  const rows = await orm
     .select({
+      id: analyses.id,
       cause: analyses.cause,
       solutionSteps: analyses.solutionSteps,
       knowledgePoints: analyses.knowledgePoints,
@@ -17,8 +28,8 @@ export async function getAnalysis({ orm }: Reader, mistakeId: string): Promise<A
       createdAt: analyses.createdAt,
     })
     .from(analyses)
-    .where(and(eq(analyses.id, mistakeId), eq(analyses.deleted, false)));
-  return analysis ?? null;
+    .where(and(inArray(analyses.id, mistakeIds), eq(analyses.deleted, false)));
+  return new Map(rows.map(({ id, ...analysis }) => [id, analysis]));
 }
 
 /** Replaces the mistake's previous analysis and completes its request. */
@@ -37,7 +48,7 @@ export async function saveAnalysis(
       target: analyses.id,
       set: { ...columns, ...incrementVersion(transaction, analyses) },
     });
-  await transaction.orm.delete(analysisRequests).where(eq(analysisRequests.mistakeId, mistakeId));
+  await deleteAnalysisRequest(transaction, mistakeId);
   await refreshKnowledgePoints(transaction, mistakeId);
 }
 

@@ -9,13 +9,13 @@ import { tags } from '../schema/labels';
 import { images, mistakes, mistakeTags, notes } from '../schema/mistakes';
 import { reviewSchedules } from '../schema/reviews';
 import {
+  answerImages,
   canonicalSubjects,
   isSubjectOfMistake,
   subjectSelection,
   toStoredImage,
 } from './mistakeJoins';
 
-const answerImages = alias(images, 'answer_images');
 const canonicalTags = alias(tags, 'canonical_tags');
 
 const detailSelection = {

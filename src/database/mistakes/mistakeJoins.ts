@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { Size } from '../../domain/geometry';
 import type { StoredImage } from '../../domain/images';
 import { subjects } from '../schema/labels';
-import { mistakes } from '../schema/mistakes';
+import { images, mistakes } from '../schema/mistakes';
 
 /** The subject that the user sees for a mistake: `leftJoin(canonicalSubjects, isSubjectOfMistake)`. */
 export const canonicalSubjects = alias(subjects, 'canonical_subjects');
@@ -19,6 +19,8 @@ export const subjectSelection = {
   name: canonicalSubjects.name,
   color: canonicalSubjects.color,
 };
+
+export const answerImages = alias(images, 'answer_images');
 
 export function toStoredImage(id: string | null, size: Size | null): StoredImage | null {
   return id === null ? null : { id, size };

@@ -54,7 +54,11 @@ export async function setMistakeDeleted(
 ): Promise<void> {
   await transaction.orm
     .update(mistakes)
-    .set({ deleted, ...incrementVersion(transaction, mistakes) })
+    .set({
+      deleted,
+      locallyDeletedAt: deleted ? transaction.now : null,
+      ...incrementVersion(transaction, mistakes),
+    })
     .where(and(eq(mistakes.id, id), eq(mistakes.deleted, !deleted)));
   await refreshMistake(transaction, id);
 }

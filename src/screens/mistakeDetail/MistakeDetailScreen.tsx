@@ -1,8 +1,10 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useDeleteMistake } from '../../app/notebook/useDeleteMistake';
 import { useMistake } from '../../app/notebook/useMistake';
+import AnalysisPanel from '../../components/ai/AnalysisPanel';
 import IconButton from '../../components/controls/IconButton';
 import Screen from '../../components/layout/Screen';
 import ScreenBody from '../../components/layout/ScreenBody';
@@ -31,6 +33,11 @@ export default function MistakeDetailScreen({
 
   const actions = (
     <>
+      <IconButton
+        icon={Pencil}
+        label="Edit"
+        onPress={() => navigation.navigate('EditMistake', { mistakeId })}
+      />
       <IconButton icon={Trash} label="Delete" onPress={handleDelete} />
     </>
   );
@@ -45,6 +52,7 @@ export default function MistakeDetailScreen({
               <ScreenBody>
                 <ProblemCard mistake={mistake} />
                 <NotesCard notes={mistake.notes} />
+                <AnalysisPanel mistake={mistake} />
                 <ReviewHistoryCard mistake={mistake} />
               </ScreenBody>
               <ScreenFooter>

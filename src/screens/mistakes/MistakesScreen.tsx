@@ -3,6 +3,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { useDatabaseQuery } from '../../app/data/useDatabaseQuery';
+import CaptureButton from '../../components/capture/CaptureButton';
 import IconButton from '../../components/controls/IconButton';
 import Screen from '../../components/layout/Screen';
 import ScreenBody from '../../components/layout/ScreenBody';
@@ -10,6 +11,7 @@ import TabHeader from '../../components/layout/TabHeader';
 import EmptyState from '../../components/states/EmptyState';
 import QueryContent from '../../components/states/QueryContent';
 import { hasMistakes } from '../../database/mistakes/mistakeList';
+import ExportButton from './components/ExportButton';
 import MistakeBrowser from './components/MistakeBrowser';
 
 export default function MistakesScreen(): ReactElement {
@@ -26,6 +28,7 @@ export default function MistakesScreen(): ReactElement {
               label="Subjects & tags"
               onPress={() => navigation.navigate('Labels')}
             />
+            <ExportButton />
           </>
         )}
       </TabHeader>
@@ -43,6 +46,7 @@ export default function MistakesScreen(): ReactElement {
           )
         }
       </QueryContent>
+      <CaptureButton />
     </Screen>
   );
 }

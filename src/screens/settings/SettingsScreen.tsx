@@ -7,6 +7,12 @@ import RowGroup from '../../components/layout/RowGroup';
 import Screen from '../../components/layout/Screen';
 import ScreenBody from '../../components/layout/ScreenBody';
 import TabHeader from '../../components/layout/TabHeader';
+import AccountRow from './components/AccountRow';
+import ExportRow from './components/ExportRow';
+import LockRow from './components/LockRow';
+import RecognitionScriptRow from './components/RecognitionScriptRow';
+import ReminderRow from './components/ReminderRow';
+import SubscriptionCard from './components/SubscriptionCard';
 
 export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -15,12 +21,22 @@ export default function SettingsScreen(): ReactElement {
     <Screen>
       <TabHeader title="Settings" />
       <ScreenBody>
+        <SubscriptionCard />
         <RowGroup>
+          <ReminderRow />
+          <RecognitionScriptRow />
           <ListRow
             icon={Tags}
             title="Subjects & tags"
             onPress={() => navigation.navigate('Labels')}
           />
+        </RowGroup>
+        <RowGroup>
+          <LockRow />
+          <ExportRow />
+        </RowGroup>
+        <RowGroup>
+          <AccountRow />
         </RowGroup>
       </ScreenBody>
     </Screen>

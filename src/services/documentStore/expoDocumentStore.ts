@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { createParentDirectory, removeIfPresent } from '../expoFileSystem';
 import type { DocumentStore } from './documentStore';
 
 export const expoDocumentStore: DocumentStore = {
@@ -25,10 +26,6 @@ function getFile(path: string): File {
 
 function prepareDestination(path: string): File {
   const file = getFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  createParentDirectory(file);
   return file;
-}
-
-function removeIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
 }

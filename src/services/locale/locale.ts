@@ -3,4 +3,5 @@ export interface Locale {
   getLanguageTag(): string;
   /** Returns an ISO 3166 code such as `US`, or null when the device has no region. */
   getRegionCode(): string | null;
+  uses24HourClock(): boolean;
 }

@@ -4,9 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { useLabels } from '../../../app/notebook/useLabels';
 import Chip from '../../../components/controls/Chip';
 import ChipRow from '../../../components/controls/ChipRow';
-import ChoiceChips from '../../../components/controls/ChoiceChips';
+import ChoiceChips, { NO_FILTER_CHOICE } from '../../../components/controls/ChoiceChips';
 import type { MistakeFilter } from '../../../domain/mistake';
-import { NO_FILTER_CHOICE, STATUS_CHOICES } from '../logic/filterChoices';
+import { STATUS_CHOICES } from '../logic/filterChoices';
 
 export type FilterProps = { filter: MistakeFilter; onChange(filter: MistakeFilter): void };
 

@@ -3,11 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useLabels } from '../../../app/notebook/useLabels';
 import Button from '../../../components/controls/Button';
 import ChipRow from '../../../components/controls/ChipRow';
-import ChoiceChips from '../../../components/controls/ChoiceChips';
+import ChoiceChips, { NO_FILTER_CHOICE } from '../../../components/controls/ChoiceChips';
 import Field from '../../../components/controls/Field';
 import Sheet, { type SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import type { MistakeStatus } from '../../../domain/reviewEvents';
-import { NO_FILTER_CHOICE, STATUS_CHOICES } from '../logic/filterChoices';
+import { STATUS_CHOICES } from '../logic/filterChoices';
 import type { FilterProps } from './FilterChips';
 
 function FilterSheet({

@@ -1,10 +1,9 @@
 import type { Choice } from '../../../components/controls/ChoiceChips';
+import { STATUS_NAMES } from '../../../domain/mistake';
 import type { MistakeStatus } from '../../../domain/reviewEvents';
 
-export const NO_FILTER_CHOICE: Choice<undefined> = { id: undefined, name: 'All' };
-
 export const STATUS_CHOICES: Choice<MistakeStatus>[] = [
-  { id: 'new', name: 'New' },
-  { id: 'learning', name: 'Learning' },
-  { id: 'mastered', name: 'Mastered' },
+  { id: 'new', name: STATUS_NAMES.new },
+  { id: 'learning', name: STATUS_NAMES.learning },
+  { id: 'mastered', name: STATUS_NAMES.mastered },
 ];

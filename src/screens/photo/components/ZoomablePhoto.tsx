@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { usePanZoom, type Viewport, zoomAboutPoint } from '../../../components/gestures/usePanZoom';
+import {
+  toTransform,
+  usePanZoom,
+  type Viewport,
+  zoomAboutPoint,
+} from '../../../components/gestures/usePanZoom';
 import MaskedPhoto from '../../../components/photo/MaskedPhoto';
 import { fitSize, type Frame, type Size } from '../../../domain/geometry';
 import type { ImageFile } from '../../../domain/images';
@@ -35,10 +40,7 @@ export default function ZoomablePhoto({ image, masks, bounds }: ZoomablePhotoPro
       const target = constrainViewport(zoomAboutPoint(viewport.get(), point, scale));
       viewport.set(withTiming(target, { duration: durations.medium }));
     });
-  const zoomStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = viewport.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const zoomStyle = useAnimatedStyle(() => ({ transform: toTransform(viewport.get()) }));
 
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, gesture)}>
