@@ -20,8 +20,6 @@ export async function recognizeLines(worker: Worker, image: ImageLike): Promise<
     tessedit_pageseg_mode: PSM.SPARSE_TEXT,
     // The default global threshold turns the shading of blank paper into characters.
     thresholding_method: SAUVOLA_THRESHOLDING,
-    // Its diagnostics would otherwise be logged as console errors.
-    debug_file: '/dev/null',
   });
   const { data } = await worker.recognize(image, {}, { blocks: true });
   return (data.blocks ?? [])

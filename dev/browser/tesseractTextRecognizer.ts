@@ -13,14 +13,22 @@ const WORKER_OPTIONS = {
   errorHandler: console.warn,
 };
 
+/** Tesseract's diagnostics would otherwise be logged as console errors. */
+const ENGINE_CONFIG = 'debug_file /dev/null';
+
 /** Reads Latin and Chinese. The preview has no data for the other scripts, and reads them as Latin. */
 export function createTesseractTextRecognizer(): TextRecognizer {
   // Created at start-up, so that recognition still works once the page is offline.
-  const latinWorker = createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
+  const latinWorker = createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS, ENGINE_CONFIG);
   let chineseWorker: Promise<Worker> | undefined;
 
   function getChineseWorker(): Promise<Worker> {
-    chineseWorker ??= createWorker(['chi_sim', 'eng'], OEM.LSTM_ONLY, WORKER_OPTIONS);
+    chineseWorker ??= createWorker(
+      ['chi_sim', 'eng'],
+      OEM.LSTM_ONLY,
+      WORKER_OPTIONS,
+      ENGINE_CONFIG,
+    );
     return chineseWorker;
   }
 

@@ -1,15 +1,15 @@
 import { createLine } from '../../test/recognizedLines';
-import { excludeMaskedLines, joinRecognizedLines, sortLinesInReadingOrder } from './recognizedText';
+import { excludeMaskedLines, joinRecognizedLines, removeProblemNumber } from './recognizedText';
 
-describe('sortLinesInReadingOrder', () => {
+describe('reading order', () => {
   test('orders lines from top to bottom, then from left to right', () => {
     const lines = [createLine('c', 140), createLine('b', 98, 400), createLine('a', 100)];
-    expect(sortLinesInReadingOrder(lines).map(({ text }) => text)).toEqual(['a', 'b', 'c']);
+    expect(joinRecognizedLines(lines)).toBe('a b\nc');
   });
 
   test('does not reorder its argument', () => {
     const lines = [createLine('b', 100, 400), createLine('a', 100)];
-    sortLinesInReadingOrder(lines);
+    joinRecognizedLines(lines);
     expect(lines.map(({ text }) => text)).toEqual(['b', 'a']);
   });
 });
@@ -65,4 +65,21 @@ describe('excludeMaskedLines', () => {
   test('counts the area under overlapping masks once', () => {
     expect(excludeMaskedLines([line], [createMask(0, 35), createMask(5, 35)])).toEqual([line]);
   });
+});
+
+describe('removeProblemNumber', () => {
+  test.each([
+    ['7. Solve for x', 'Solve for x'],
+    ['12) Expand', 'Expand'],
+    ['3、解方程', '解方程'],
+  ])('removes the number of %j', (text, expectedText) => {
+    expect(removeProblemNumber(text)).toBe(expectedText);
+  });
+
+  test.each(['2.5 hours pass', '1. Add\n2. Subtract', 'Choose one:\n1. Add'])(
+    'keeps %j',
+    (text) => {
+      expect(removeProblemNumber(text)).toBe(text);
+    },
+  );
 });

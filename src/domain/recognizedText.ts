@@ -58,11 +58,6 @@ function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][
     .map((row) => row.lines);
 }
 
-/** Orders the lines of one column from top to bottom, then from left to right. */
-export function sortLinesInReadingOrder(lines: readonly RecognizedLine[]): RecognizedLine[] {
-  return groupLinesIntoRows(lines).flat();
-}
-
 /** Returns the text in reading order, with a space within a row and a newline between rows. */
 export function joinRecognizedLines(lines: readonly RecognizedLine[]): string {
   return groupLinesIntoRows(lines.filter((line) => line.text.trim() !== ''))

@@ -36,6 +36,11 @@ export default function PhotoPreview({
 
   return (
     <View style={styles.container}>
+      {field === 'answerImage' && (
+        <Text variant="caption" color="secondaryLabel">
+          Answer photo
+        </Text>
+      )}
       <MaskedPhoto image={file} label={PHOTO_LABELS[field]} maxHeight={MAX_PHOTO_HEIGHT}>
         <Touchable
           aria-label={`Enlarge ${PHOTO_NAMES[field]}`}

@@ -119,7 +119,9 @@ export function getChangedFields(initialDraft: Draft, draft: Draft): Partial<Dra
   const changedEntries = Object.entries(draft).filter(
     ([name, value]) => !isEqual(value, initialDraft[name as keyof Draft]),
   );
-  return Object.fromEntries(changedEntries);
+  const changes = Object.fromEntries(changedEntries);
+  // Masks that were synced for the previous photo must not end up on the new one.
+  return 'image' in changes ? { ...changes, imageMasks: draft.imageMasks } : changes;
 }
 
 /** The new suggestions replace the previous ones, but never text or masks that the user has edited. */
