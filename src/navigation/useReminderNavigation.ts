@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from '../app/core/servicesContext';
+import type { RootStackParamList, ScreenProps } from './routes';
+
+/** Closing one of these screens would discard a draft or the progress of a session. */
+const UNSAVED_STATE_ROUTES: (keyof RootStackParamList)[] = [
+  'Crop',
+  'EditMistake',
+  'PracticeSession',
+  'ReviewSession',
+];
+
+/**
+ * Opens the Review tab when a reminder is pressed. Over unsaved state it opens the review session
+ * instead, which returns there when it closes. Call it from the `Tabs` route.
+ */
+export function useReminderNavigation(): void {
+  const { notifications } = useServices();
+  const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
+
+  useEffect(
+    () =>
+      notifications.subscribeToPresses(() => {
+        const { routes } = navigation.getState();
+        if (routes.some(({ name }) => UNSAVED_STATE_ROUTES.includes(name))) {
+          navigation.navigate('ReviewSession', undefined, { merge: true });
+        } else {
+          navigation.popTo('Tabs', { screen: 'Review' });
+        }
+      }),
+    [navigation, notifications],
+  );
+}
