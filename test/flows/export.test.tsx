@@ -51,7 +51,7 @@ test.each(['free', 'lapsed'])('a %s user meets the Paywall', async (subscription
 });
 
 test('a subscription that lapses on the Export screen leads to the Paywall', async () => {
-  const device = await openExport([{}]);
+  const device = await openExport([{}], { isSignedIn: false });
   device.services.billing.setEntitlement(STORE_ENTITLEMENTS.lapsed);
   await suspendApp(device, { days: 1 });
   await act(() => jest.advanceTimersByTimeAsync(0));
