@@ -21,9 +21,10 @@ type FakeTransaction = {
   signedDate: number;
 };
 
-type StoreBehavior = 'working' | 'unreachable' | 'absent' | PurchaseFailure;
+type StoreBehavior = 'working' | 'slow' | 'unreachable' | 'absent' | PurchaseFailure;
 
 const TRANSACTION_KEY = 'storeTransaction';
+const SLOW_RESPONSE_MS = 5000;
 const PLAN_DURATIONS = { monthly: { months: 1 }, yearly: { years: 1 } };
 const OFFERS = {
   monthly: { price: 4.99, displayPrice: '$4.99', displayPricePerMonth: '$4.99' },
@@ -52,6 +53,8 @@ export function createFakeBilling(
     },
     async getOffers() {
       requireReachableStore();
+      if (behavior === 'slow')
+        await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
       return OFFERS;
     },
     getStatus: async () => (behavior === 'absent' ? NO_ENTITLEMENT : subscription.getEntitlement()),
@@ -78,6 +81,7 @@ export function createFakeBilling(
       createBehaviorAction('Cancel purchases', 'canceled'),
       createBehaviorAction('Fail purchases', 'failed'),
       createBehaviorAction('Defer purchases', 'pending'),
+      createBehaviorAction('Slow prices', 'slow'),
       createBehaviorAction('Store unreachable', 'unreachable'),
       { ...createBehaviorAction('No store (Android)', 'absent'), restartsApp: true },
     ],

@@ -36,7 +36,7 @@ export default function AnalysisContent({ analysis }: { analysis: Analysis }): R
       </Row>
       <Notice icon={Lightbulb} tone="warning" message={analysis.suggestion} />
       <Text variant="caption" color="secondaryLabel">
-        Written by {analysis.model}. AI can be wrong.
+        Written by {analysis.model} from your text and answers, never the photo. AI can be wrong.
       </Text>
     </>
   );

@@ -17,6 +17,11 @@ import AiFailureNotice from './AiFailureNotice';
 import AnalysisContent from './AnalysisContent';
 import AnalysisProgress from './AnalysisProgress';
 
+const CONSENT_MESSAGE =
+  'By analyzing, you agree to send the text, answers, subject and error type to an AI service. The photo is never sent.';
+const MISSING_TEXT_MESSAGE =
+  'The AI reads text, never your photo. Edit this mistake and type the problem to analyze it.';
+
 type AnalysisPanelProps = {
   mistake: Mistake;
   /** Renders nothing when the user has neither an analysis nor an active subscription. */
@@ -59,15 +64,11 @@ export default function AnalysisPanel({
           <Button label="Analyze with AI" variant="secondary" icon={Sparkles} onPress={start} />
         </>
       )}
-      {analysis && <AnalysisContent analysis={analysis} />}
-      {hasText ? (
-        <Text variant="caption" color="secondaryLabel">
-          By analyzing, you agree to send the text, answers, subject and error type to an AI
-          service. The photo is never sent.
-        </Text>
+      {analysis ? (
+        <AnalysisContent analysis={analysis} />
       ) : (
-        <Text color="secondaryLabel">
-          The AI reads text, never your photo. Edit this mistake and type the problem to analyze it.
+        <Text variant="caption" color="secondaryLabel">
+          {hasText ? CONSENT_MESSAGE : MISSING_TEXT_MESSAGE}
         </Text>
       )}
     </Card>

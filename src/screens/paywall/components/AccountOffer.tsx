@@ -18,14 +18,17 @@ export default function AccountOffer(): ReactElement {
   return (
     <>
       <ScreenBody>
-        <PlusOverview />
-        <Notice
-          icon={Info}
-          title={
-            account ? `${account.email} has no active subscription` : 'Plus comes with your account'
-          }
-          message="Errata Plus can’t be bought on Android. Subscribe on an iPhone or iPad, and sign in with the same email on both devices."
-        />
+        <PlusOverview>
+          <Notice
+            icon={Info}
+            title={
+              account
+                ? `${account.email} has no active subscription`
+                : 'Plus comes with your account'
+            }
+            message="Errata Plus can’t be bought on Android. Subscribe on an iPhone or iPad, and sign in with the same email on both devices."
+          />
+        </PlusOverview>
       </ScreenBody>
       <ScreenFooter>
         {!account && <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />}

@@ -19,13 +19,14 @@ export default function ActiveSubscription(): ReactElement {
   return (
     <>
       <ScreenBody>
-        <PlusOverview subtitle="Everything is unlocked." />
-        <Notice
-          icon={CircleCheck}
-          tone="positive"
-          title="You’re subscribed"
-          message={description}
-        />
+        <PlusOverview subtitle="Everything is unlocked.">
+          <Notice
+            icon={CircleCheck}
+            tone="positive"
+            title="You’re subscribed"
+            message={description}
+          />
+        </PlusOverview>
       </ScreenBody>
       <ScreenFooter>
         <Button

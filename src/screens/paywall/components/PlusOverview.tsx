@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Target from 'lucide-react-native/icons/target';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import RowContent from '../../../components/layout/RowContent';
@@ -19,11 +19,16 @@ const FEATURES = [
   { icon: RefreshCw, title: 'Sync', subtitle: 'The same notebook on every device' },
 ];
 
+type PlusOverviewProps = {
+  subtitle?: string;
+  /** A notice, shown above the features. */
+  children?: ReactNode;
+};
+
 export default function PlusOverview({
   subtitle = 'Find out why, and stop repeating it.',
-}: {
-  subtitle?: string;
-}): ReactElement {
+  children,
+}: PlusOverviewProps): ReactElement {
   return (
     <>
       <View style={styles.hero}>
@@ -35,6 +40,7 @@ export default function PlusOverview({
           {subtitle}
         </Text>
       </View>
+      {children}
       <RowGroup>
         {FEATURES.map((feature) => (
           <RowContent key={feature.title} {...feature} />

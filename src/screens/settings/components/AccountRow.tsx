@@ -38,7 +38,8 @@ export default function AccountRow(): ReactElement {
         icon={User}
         iconTone="neutral"
         title="Account"
-        value={account?.email ?? 'Sign in'}
+        subtitle={account?.email}
+        value={account ? undefined : 'Sign in'}
         onPress={account ? accountSheet.open : () => navigation.navigate('SignIn')}
       />
       <Sheet {...accountSheet.props} title="Account" message={account?.email}>
