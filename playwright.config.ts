@@ -1,10 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { createLaunchOptions } from './test/e2e/support/chromium';
-
-const PREVIEW_PORT = 8091;
-/** Set to the address of `npm run dev` to test against it instead of a fresh export. */
-const runningPreviewUrl = process.env.PREVIEW_URL;
+import { previewUrl, webServers } from './test/e2e/support/servers';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,18 +11,10 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {
-    baseURL: runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`,
+    baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     actionTimeout: 45_000,
     launchOptions: createLaunchOptions(),
   },
-  webServer: runningPreviewUrl
-    ? []
-    : [
-        {
-          command: `npm run preview --workspace dev -- --port ${PREVIEW_PORT}`,
-          port: PREVIEW_PORT,
-          timeout: 600_000,
-        },
-      ],
+  webServer: webServers,
 });
