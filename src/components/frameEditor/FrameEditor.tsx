@@ -6,7 +6,6 @@ import { rotateSize } from '../../domain/capture';
 import { fitSize, type Frame } from '../../domain/geometry';
 import type { ImageFile } from '../../domain/images';
 import { setItem } from '../../lib/setItem';
-import { spacing } from '../../styles/theme';
 import { useLayoutSize } from '../layout/useLayoutSize';
 import { getFramePosition } from '../photo/framePosition';
 import CropBackdrop from './CropBackdrop';
