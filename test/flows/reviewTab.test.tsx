@@ -4,7 +4,7 @@ import { createTestDevice } from '../builders/device';
 import { insertMistake, insertRating } from '../builders/mistakes';
 import { createFakeClock } from '../fakes/fakeClock';
 import { launchApp, openTab, pressButton, selectChoice, waitForTextRemoval } from '../helpers/app';
-import { answerCard, launchWithDueMistakes } from '../helpers/review';
+import { answerCard, launchWithDueMistakes, pressFooterButton } from '../helpers/review';
 
 describe('with two subjects due', () => {
   beforeEach(async () => {
@@ -48,6 +48,17 @@ describe('with two subjects due', () => {
 
     expect(await screen.findByText('1 / 1')).toBeOnTheScreen();
     expect(screen.getByText('Problem C')).toBeOnTheScreen();
+  });
+
+  test('the queue returns to all subjects once the chosen one is finished', async () => {
+    await selectChoice('Physics');
+    await pressButton('Start review');
+    await answerCard('Good');
+
+    await pressFooterButton('Done');
+
+    expect(await screen.findByText('Problem A')).toBeOnTheScreen();
+    expect(screen.getByText('2 Math')).toBeOnTheScreen();
   });
 
   test('a narrowed review can continue with the other subjects', async () => {

@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { MistakeFilter } from '../../domain/mistake';
 import type { Reader } from '../database';

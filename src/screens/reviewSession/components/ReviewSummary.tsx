@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useToday } from '../../../app/core/todayContext';
 import { useDatabaseSnapshot } from '../../../app/data/useDatabaseSnapshot';
+import { useReviewOverview } from '../../../app/notebook/useReviewOverview';
 import Button from '../../../components/controls/Button';
 import SessionSummary from '../../../components/flashcard/SessionSummary';
 import { REVIEW_EVENT_APPEARANCE } from '../../../components/mistake/reviewEventAppearance';
@@ -10,7 +11,6 @@ import QueryContent from '../../../components/states/QueryContent';
 import { getDailyProgress } from '../../../database/reviews/reviewOverview';
 import type { SavedRating } from '../../../database/reviews/reviewWrites';
 import { RATINGS } from '../../../domain/scheduling';
-import { formatCount } from '../../../lib/format';
 import type { ScreenProps } from '../../../navigation/routes';
 import ProgressRows from './ProgressRows';
 
@@ -22,6 +22,8 @@ export default function ReviewSummary({
   const navigation = useNavigation<ScreenProps<'ReviewSession'>['navigation']>();
   const today = useToday();
   const progressQuery = useDatabaseSnapshot((reader) => getDailyProgress(reader, today));
+  // Prefetches the Review tab, which would otherwise reappear with the counts from before the review.
+  useReviewOverview();
 
   const answerCounts = RATINGS.map((rating) => ({
     ...REVIEW_EVENT_APPEARANCE[rating],
@@ -56,5 +58,5 @@ export default function ReviewSummary({
 
 function describeTomorrow(dueCount: number): string {
   if (dueCount === 0) return 'Nothing comes back tomorrow.';
-  return `${formatCount(dueCount, 'comes', 'come')} back tomorrow.`;
+  return `${dueCount} ${dueCount === 1 ? 'comes' : 'come'} back tomorrow.`;
 }
