@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../lib/createRequiredContext';
+import type { SyncController } from './syncController';
+
+export const [SyncControllerProvider, useSyncController] =
+  createRequiredContext<SyncController>('SyncController');

@@ -1,0 +1,40 @@
+import { useStore } from 'zustand';
+
+import type { SyncDestination } from '../../domain/syncTarget';
+import { useServices } from '../core/servicesContext';
+import { useSettings } from '../data/useSettings';
+import { useSubscriptionState } from '../subscription/useSubscriptionState';
+import type { RunStatus } from './syncController';
+import { useSyncController } from './syncControllerContext';
+import type { SyncFailure } from './syncFailure';
+
+export type SyncState = 'off' | 'lapsed' | 'syncing' | 'synced' | SyncFailure;
+
+export type SyncStatus = RunStatus & {
+  state: SyncState;
+  isEnabled: boolean;
+  /** The last one used, or the platform's default. */
+  destination: SyncDestination;
+};
+
+export function useSyncStatus(): SyncStatus {
+  const { iCloud } = useServices();
+  const { syncEnabled, syncTarget, lastSyncAt } = useSettings();
+  const isSubscribed = useSubscriptionState() === 'active';
+  const runStatus = useStore(useSyncController().statusStore);
+
+  function getState({ failure, progress }: RunStatus): SyncState {
+    if (!syncEnabled) return failure === 'iCloudSignedOut' ? failure : 'off';
+    if (!isSubscribed) return 'lapsed';
+    // A run with nothing to transfer reports no progress, so the state does not flicker.
+    if (progress) return 'syncing';
+    return failure ?? (lastSyncAt === null ? 'syncing' : 'synced');
+  }
+
+  return {
+    ...runStatus,
+    state: getState(runStatus),
+    isEnabled: syncEnabled,
+    destination: syncTarget?.destination ?? (iCloud ? 'iCloud' : 'server'),
+  };
+}
