@@ -4,7 +4,10 @@ import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated
 /** Maps a content point `p` to the view point `p * scale + (x, y)`. */
 export type Viewport = { x: number; y: number; scale: number };
 
+type ViewportTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
+
 type PanZoomOptions = {
+  initialViewport?: Viewport;
   minScale: number;
   maxScale: number;
   /** A worklet that limits how far the content can be moved. */
@@ -12,11 +15,16 @@ type PanZoomOptions = {
 };
 
 /** Pans, and pinches about the fingers, on the UI thread. Attach `gesture` to an unmoving view. */
-export function usePanZoom({ minScale, maxScale, constrainViewport }: PanZoomOptions): {
+export function usePanZoom({
+  initialViewport,
+  minScale,
+  maxScale,
+  constrainViewport,
+}: PanZoomOptions): {
   viewport: SharedValue<Viewport>;
   gesture: ComposedGesture;
 } {
-  const viewport = useSharedValue<Viewport>({ x: 0, y: 0, scale: 1 });
+  const viewport = useSharedValue<Viewport>({ x: 0, y: 0, scale: 1, ...initialViewport });
 
   const pan = Gesture.Pan()
     .averageTouches(true)
@@ -47,4 +55,10 @@ export function zoomAboutPoint(
     y: point.y - (point.y - viewport.y) * ratio,
     scale,
   };
+}
+
+/** Returns the transform for a Skia group, or for a view whose transform origin is its top left. */
+export function toTransform({ x, y, scale }: Viewport): ViewportTransform {
+  'worklet';
+  return [{ translateX: x }, { translateY: y }, { scale }];
 }
