@@ -44,6 +44,16 @@ test('scheduleRun replaces the earlier schedule', async () => {
   expect(run).toHaveBeenCalledTimes(1);
 });
 
+test('scheduleRetry does not postpone a scheduled run', async () => {
+  const { run, queue } = createQueue();
+  queue.scheduleRun(1000);
+
+  queue.scheduleRetry(60_000);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(run).toHaveBeenCalledTimes(1);
+});
+
 test('flushScheduledRun starts nothing when no run is scheduled', async () => {
   const { run, queue } = createQueue();
 

@@ -5,6 +5,8 @@ export type RunQueue = {
   requestRun(): Promise<void>;
   /** Requests a run after `delayMs`. A later call replaces this one. */
   scheduleRun(delayMs: number): void;
+  /** Like `scheduleRun`, but it keeps a run that is already scheduled. */
+  scheduleRetry(delayMs: number): void;
   /** Requests the scheduled run now, if there is one. */
   flushScheduledRun(): void;
   /** Aborts the run in progress, and drops the queued and the scheduled one. */
@@ -41,6 +43,9 @@ export function createRunQueue(run: (signal: AbortSignal) => Promise<void>): Run
     scheduleRun(delayMs) {
       clearTimer();
       timer = setTimeout(requestRun, delayMs);
+    },
+    scheduleRetry(delayMs) {
+      timer ??= setTimeout(requestRun, delayMs);
     },
     flushScheduledRun() {
       if (timer !== undefined) void requestRun();

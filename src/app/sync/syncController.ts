@@ -53,7 +53,7 @@ export function createSyncController(services: Services, database: Database): Sy
       else await eraseFromTarget(dependencies, target, options);
       statusStore.setState({ failure: null });
     } catch (error) {
-      if (!signal.aborted) await handleError(error, target);
+      if (!signal.aborted) await handleError(error as Error, target);
     } finally {
       statusStore.setState({ progress: null });
     }
@@ -61,15 +61,15 @@ export function createSyncController(services: Services, database: Database): Sy
 
   async function handleResult({ skippedCount, hasDeferredDeletion }: SyncResult): Promise<void> {
     statusStore.setState({ skippedCount });
-    if (hasDeferredDeletion) queue.scheduleRun(UNDO_PERIOD_MS);
+    if (hasDeferredDeletion) queue.scheduleRetry(UNDO_PERIOD_MS);
     await saveLastSyncTime(database, clock.now());
   }
 
-  async function handleError(error: unknown, { destination }: SyncTarget): Promise<void> {
+  async function handleError(error: Error, { destination }: SyncTarget): Promise<void> {
     const failure = toSyncFailure(error, destination);
     statusStore.setState({ failure });
     if (failure === 'unexpected') crashReporter.reportError(error);
-    if (failure === 'offline' || failure === 'unavailable') queue.scheduleRun(RETRY_DELAY_MS);
+    if (failure === 'offline' || failure === 'unavailable') queue.scheduleRetry(RETRY_DELAY_MS);
     if (failure === 'iCloudSignedOut' && (await getSettings(database)).syncEnabled) {
       await database.runTransaction(disableSync, 'sync');
       showToast({ message: `Sync is off. ${ICLOUD_SIGNED_OUT_MESSAGE}.` });

@@ -20,7 +20,7 @@ export class AccountChangedError extends Error {
   }
 }
 
-export function toSyncFailure(error: unknown, destination: SyncDestination): SyncFailure {
+export function toSyncFailure(error: Error, destination: SyncDestination): SyncFailure {
   if (error instanceof AccountChangedError) return 'accountChanged';
   if (error instanceof UnsupportedFormatError) return 'updateRequired';
   if (!(error instanceof CloudStoreError)) return 'unexpected';
