@@ -34,6 +34,28 @@ test('maps a network error to offline', async () => {
   await expect(store.read('record')).rejects.toMatchObject({ code: 'offline' });
 });
 
+test('maps a 200 that is not a listing to unavailable', async () => {
+  const { store, server } = await createStore();
+  server.addRoute('GET /sync/files', () => ({ status: 200, data: '<h1>Guest Wi-Fi</h1>' }));
+
+  await expect(store.list()).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('sends the ETag of the previous listing', async () => {
+  const { store, server } = await createStore();
+  const handleListing = jest.fn(() => ({
+    status: 200,
+    headers: { etag: '"7"' },
+    data: { names: [] },
+  }));
+  server.addRoute('GET /sync/files', handleListing);
+  await store.list();
+
+  await store.list();
+
+  expect(handleListing.mock.lastCall[0].headers.get('If-None-Match')).toBe('"7"');
+});
+
 test('repeats an upload after a 402 that the store transaction resolves', async () => {
   const { store, server, files } = await createStore();
   setAccountSubscription(server, 'lapsed');

@@ -14,6 +14,8 @@ const FILES_URL = '/sync/files';
 /** Several photos can share one slow connection. */
 const TRANSFER_TIMEOUT_MS = 120_000;
 
+type Listing = { etag?: string; names: string[] };
+
 export type ServerStore = CloudStore & {
   /** Rejects the calls in progress without waiting for their timeout. */
   abortRequests(): void;
@@ -24,7 +26,7 @@ export function createServerStore(
   client: AxiosInstance,
   multipartForms: MultipartForms,
 ): ServerStore {
-  let listing: { etag?: string; names: string[] } = { names: [] };
+  let listing: Listing = { names: [] };
   let abortController = new AbortController();
 
   function sendRequest<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
@@ -40,8 +42,7 @@ export function createServerStore(
         headers: { 'If-None-Match': listing.etag },
         validateStatus: (status) => status === 200 || status === 304,
       });
-      if (response.status === 200)
-        listing = { etag: response.headers.etag, names: response.data.names };
+      if (response.status === 200) listing = parseListing(response);
       return listing.names;
     },
     async read(name) {
@@ -72,6 +73,12 @@ export function createServerStore(
       abortController = new AbortController();
     },
   };
+}
+
+function parseListing({ data, headers }: AxiosResponse<Schemas['FileList']>): Listing {
+  // A captive portal or a proxy can respond 200 with its own page.
+  if (!Array.isArray(data.names)) throw new CloudStoreError('unavailable');
+  return { etag: headers.etag, names: data.names };
 }
 
 function getFileUrl(name: string): string {
