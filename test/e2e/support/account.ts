@@ -13,7 +13,7 @@ export function createUniqueEmail() {
 }
 
 /** Returns the codes that the development server has mailed to `email`, oldest first. */
-function listMailedCodes(email: string) {
+export function listMailedCodes(email: string) {
   const fileNames = existsSync(mailDirectory) ? readdirSync(mailDirectory).sort() : [];
   return fileNames
     .filter((fileName) => fileName.endsWith('.eml'))

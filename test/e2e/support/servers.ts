@@ -11,6 +11,8 @@ const runningPreviewUrl = process.env.PREVIEW_URL;
 
 export const previewUrl = runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`;
 
+export const apiUrl = runningPreviewUrl ? 'http://127.0.0.1:8000' : API_URL;
+
 export const mailDirectory = path.resolve(
   __dirname,
   '../../../server/.dev',
