@@ -4,6 +4,7 @@ import AccountMonitor from './src/app/account/AccountMonitor';
 import PlatformProviders from './src/app/core/PlatformProviders';
 import DataProviders from './src/app/data/DataProviders';
 import StoreMonitor from './src/app/subscription/StoreMonitor';
+import SyncProvider from './src/app/sync/SyncProvider';
 import ErrorBoundary from './src/components/states/ErrorBoundary';
 import AppNavigation from './src/navigation/AppNavigation';
 import LockGate from './src/screens/lock/LockGate';
@@ -17,9 +18,11 @@ export default function App({ services }: { services: Services }): ReactElement 
         <DataProviders>
           <AccountMonitor />
           <StoreMonitor />
-          <LockGate>
-            <AppNavigation />
-          </LockGate>
+          <SyncProvider>
+            <LockGate>
+              <AppNavigation />
+            </LockGate>
+          </SyncProvider>
         </DataProviders>
       </ErrorBoundary>
     </PlatformProviders>

@@ -62,6 +62,7 @@ module.exports = {
       },
     ],
     'expo-sqlite',
+    require.resolve('./plugins/withICloudContainer'),
     require.resolve('./plugins/withNotificationIcon'),
   ],
 };

@@ -7,8 +7,10 @@ import { expoPhotoLibrary } from '../../src/services/photoLibrary/expoPhotoLibra
 import { openExpoSqlConnection } from '../../src/services/sqlite/expoSqlConnection';
 import { createCommonStandIns } from '../commonStandIns';
 import type { DevEnvironment } from '../devEnvironment';
+import { blobMultipartForms } from './blobMultipartForms';
 import { createBlobTemporaryFiles } from './blobTemporaryFiles';
 import { createBrowserAuthenticator } from './browserAuthenticator';
+import { createBrowserICloud } from './browserICloud';
 import { browserLinking } from './browserLinking';
 import { createBrowserNotifications } from './browserNotifications';
 import { browserSecureStore } from './browserSecureStore';
@@ -27,6 +29,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   );
   const common = createCommonStandIns(localStorage);
   const authenticator = createBrowserAuthenticator(common.resumeApp);
+  const iCloud = createBrowserICloud();
   const notifications = createBrowserNotifications(common.resumeApp);
 
   return {
@@ -40,9 +43,11 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       createId: () => crypto.randomUUID(),
       documentStore: await openCacheDocumentStore(),
       haptics: { playFeedback: () => undefined },
+      iCloud,
       imageProcessor: createExpoImageProcessor((uri) => URL.revokeObjectURL(uri)),
       linking: browserLinking,
       locale: expoLocale,
+      multipartForms: blobMultipartForms,
       notifications,
       openSqlConnection: openExpoSqlConnection,
       photoLibrary: expoPhotoLibrary,
@@ -53,6 +58,11 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       textRecognizer: createTesseractTextRecognizer(),
       TimePicker: BrowserTimePicker,
     },
-    sections: [...common.sections, ...authenticator.sections, ...notifications.sections],
+    sections: [
+      ...common.sections,
+      ...authenticator.sections,
+      ...notifications.sections,
+      iCloud.section,
+    ],
   };
 }

@@ -1,5 +1,6 @@
 import type { Account } from './account';
 import type { RecognitionScript } from './recognitionScripts';
+import type { SyncTarget } from './syncTarget';
 
 /** Settings belong to one device and are never synced. Instants are epoch milliseconds. */
 export type Settings = {
@@ -17,6 +18,8 @@ export type Settings = {
   /** The signed-in account as the server last reported it, or null while signed out. */
   account: Account | null;
   syncEnabled: boolean;
+  /** It stays when sync is turned off, so that a change of account is noticed. */
+  syncTarget: SyncTarget | null;
   lastSyncAt: number | null;
   /** When the user deleted all data, for as long as the synced copies remain to be erased. */
   pendingErasureAt: number | null;
@@ -32,6 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   entitlementExpiresAt: null,
   account: null,
   syncEnabled: false,
+  syncTarget: null,
   lastSyncAt: null,
   pendingErasureAt: null,
 };

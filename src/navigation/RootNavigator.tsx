@@ -18,6 +18,7 @@ import PracticeSetupScreen from '../screens/practiceSetup/PracticeSetupScreen';
 import ReviewSessionScreen from '../screens/reviewSession/ReviewSessionScreen';
 import SignInCodeScreen from '../screens/signIn/SignInCodeScreen';
 import SignInScreen from '../screens/signIn/SignInScreen';
+import SyncScreen from '../screens/sync/SyncScreen';
 import { durations } from '../styles/theme';
 import type { RootStackParamList } from './routes';
 import TabNavigator from './TabNavigator';
@@ -43,6 +44,7 @@ export default function RootNavigator(): ReactElement {
       <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
       <Stack.Group
         screenOptions={{ animation: 'slide_from_bottom', animationDuration: durations.medium }}

@@ -27,6 +27,7 @@ export type RootStackParamList = {
   Labels: undefined;
   KnowledgeGraph: undefined;
   Export: undefined;
+  Sync: undefined;
   /** `isEntitlementRefused` follows a 402, and shows the plans whatever the cached entitlement is. */
   Paywall: { isEntitlementRefused: boolean } | undefined;
   Legal: { document: 'terms' | 'privacy' };

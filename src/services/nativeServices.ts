@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
+import { iCloudModule } from '../../modules/icloud';
 import { storeKit } from '../../modules/store-kit';
 import { createNetworkApiTransport } from './apiTransport/networkApiTransport';
 import { reactNativeAppLifecycle } from './appLifecycle/reactNativeAppLifecycle';
@@ -14,9 +15,11 @@ import { createBugsnagCrashReporter } from './crashReporter/bugsnagCrashReporter
 import { expoDocumentStore } from './documentStore/expoDocumentStore';
 import { removeFileAtUri } from './expoFileSystem';
 import { expoHaptics } from './haptics/expoHaptics';
+import { createNativeICloud } from './iCloud/nativeICloud';
 import { createExpoImageProcessor } from './imageProcessor/expoImageProcessor';
 import { expoLinking } from './linking/expoLinking';
 import { expoLocale } from './locale/expoLocale';
+import { createReactNativeMultipartForms } from './multipartForms/reactNativeMultipartForms';
 import { createNotifeeNotifications } from './notifications/notifeeNotifications';
 import { expoPhotoLibrary } from './photoLibrary/expoPhotoLibrary';
 import { expoPrinter } from './printer/expoPrinter';
@@ -44,9 +47,11 @@ export function createNativeServices(): Services {
     createId: randomUUID,
     documentStore: expoDocumentStore,
     haptics: expoHaptics,
+    iCloud: iCloudModule && createNativeICloud(iCloudModule),
     imageProcessor: createExpoImageProcessor(removeFileAtUri),
     linking: expoLinking,
     locale: expoLocale,
+    multipartForms: createReactNativeMultipartForms(expoTemporaryFiles),
     notifications: createNotifeeNotifications(),
     openSqlConnection: openExpoSqlConnection,
     photoLibrary: expoPhotoLibrary,

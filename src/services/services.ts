@@ -9,9 +9,11 @@ import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { DocumentStore } from './documentStore/documentStore';
 import type { Haptics } from './haptics/haptics';
+import type { ICloud } from './iCloud/iCloud';
 import type { ImageProcessor } from './imageProcessor/imageProcessor';
 import type { Linking } from './linking/linking';
 import type { Locale } from './locale/locale';
+import type { MultipartForms } from './multipartForms/multipartForms';
 import type { Notifications } from './notifications/notifications';
 import type { PhotoLibrary } from './photoLibrary/photoLibrary';
 import type { Printer } from './printer/printer';
@@ -36,9 +38,12 @@ export type Services = {
   createId(): string;
   documentStore: DocumentStore;
   haptics: Haptics;
+  /** Null on Android. */
+  iCloud: ICloud | null;
   imageProcessor: ImageProcessor;
   linking: Linking;
   locale: Locale;
+  multipartForms: MultipartForms;
   notifications: Notifications;
   openSqlConnection(): Promise<SqlConnection>;
   photoLibrary: PhotoLibrary;

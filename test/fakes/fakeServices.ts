@@ -4,6 +4,8 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeCaptureServices } from './fakeCaptureServices';
 import { createFakeClock } from './fakeClock';
 import { createFakeDocumentStore } from './fakeDocumentStore';
+import { createFakeICloud } from './fakeICloud';
+import { fakeMultipartForms } from './fakeMultipartForms';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeSecureStore } from './fakeSecureStore';
@@ -32,6 +34,7 @@ export function createFakeServices(deviceIndex = 0) {
     createId: createIdSequence(deviceIndex),
     documentStore: createFakeDocumentStore(),
     haptics: { playFeedback: jest.fn() },
+    iCloud: createFakeICloud(),
     linking: {
       openSystemSettings: jest.fn(async () => undefined),
       openUrl: jest.fn(async () => undefined),
@@ -41,6 +44,7 @@ export function createFakeServices(deviceIndex = 0) {
       getRegionCode: () => 'US',
       uses24HourClock: () => true,
     },
+    multipartForms: fakeMultipartForms,
     notifications: createFakeNotifications(),
     openSqlConnection: async () => connection,
     printer: { printToPdf: jest.fn(async () => 'file:///cache/Print/output.pdf') },

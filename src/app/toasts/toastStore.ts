@@ -15,6 +15,10 @@ export function showToast(toast: Omit<Toast, 'id'>): void {
   }));
 }
 
+export function dismissAllToasts(): void {
+  useToastStore.setState({ toasts: [] });
+}
+
 export function dismissToast(id: number): void {
   useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 }

@@ -22,14 +22,19 @@ export default function MistakeList({
   renderItem = renderRow,
   ...props
 }: MistakeListProps): ReactElement {
+  async function handleEndReached(): Promise<void> {
+    // Appending a page marks the earlier ones as fresh, so stale pages are read again first.
+    const { hasNextPage } = pages.isStale ? await pages.refetch({ cancelRefetch: false }) : pages;
+    if (hasNextPage) await pages.fetchNextPage({ cancelRefetch: false });
+  }
+
   return (
     <FlashList
       data={pages.data?.rows}
       renderItem={renderItem}
       keyExtractor={getMistakeId}
       ItemSeparatorComponent={RowSeparator}
-      // Cancelling a refetch in progress would leave the earlier pages stale.
-      onEndReached={() => void pages.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={2}
       // By default, a row added at the top would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -8,11 +8,13 @@ import Screen from '../../components/layout/Screen';
 import ScreenBody from '../../components/layout/ScreenBody';
 import TabHeader from '../../components/layout/TabHeader';
 import AccountRow from './components/AccountRow';
+import DeleteDataRow from './components/DeleteDataRow';
 import ExportRow from './components/ExportRow';
 import LockRow from './components/LockRow';
 import RecognitionScriptRow from './components/RecognitionScriptRow';
 import ReminderRow from './components/ReminderRow';
 import SubscriptionCard from './components/SubscriptionCard';
+import SyncRow from './components/SyncRow';
 
 export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -33,10 +35,12 @@ export default function SettingsScreen(): ReactElement {
         </RowGroup>
         <RowGroup>
           <LockRow />
+          <SyncRow />
           <ExportRow />
         </RowGroup>
         <RowGroup>
           <AccountRow />
+          <DeleteDataRow />
         </RowGroup>
       </ScreenBody>
     </Screen>
