@@ -24,14 +24,9 @@ const PARSE_CHUNK_SIZE = 200;
  */
 export async function compareListing(run: SyncRun): Promise<Comparison> {
   throwIfAborted(run);
-  const listedNames = new Set<string>();
-  const unmatchedNames = new Set<string>();
-  await processInChunks(await run.cloudStore.list(), INDEX_CHUNK_SIZE, (names) => {
-    for (const name of names) {
-      listedNames.add(name);
-      unmatchedNames.add(name);
-    }
-  });
+  const listing = await run.cloudStore.list();
+  const listedNames = await createNameSet(listing);
+  const unmatchedNames = await createNameSet(listing);
 
   const comparison: Comparison = { listedNames, differences: new Map() };
   for (const kind of RECORD_KINDS) await matchLocalRecords(run, comparison, kind, unmatchedNames);
@@ -49,6 +44,14 @@ export async function compareListing(run: SyncRun): Promise<Comparison> {
 
 export function getDifferences(comparison: Comparison, kind: RecordKind): Iterable<Difference> {
   return comparison.differences.get(kind)?.values() ?? [];
+}
+
+async function createNameSet(listing: string[]): Promise<Set<string>> {
+  const nameSet = new Set<string>();
+  await processInChunks(listing, INDEX_CHUNK_SIZE, (names) => {
+    for (const name of names) nameSet.add(name);
+  });
+  return nameSet;
 }
 
 /** Removes each local record's name from `unmatchedNames`, or else adds a difference for it. */
@@ -73,7 +76,11 @@ async function matchLocalRecords(
 }
 
 /** Returns the record's difference, which may exist already. */
-function addDifference({ differences }: Comparison, kind: RecordKind, id: string): Difference {
+export function addDifference(
+  { differences }: Comparison,
+  kind: RecordKind,
+  id: string,
+): Difference {
   const differencesById = differences.get(kind) ?? new Map<string, Difference>();
   const difference = differencesById.get(id) ?? { id, files: [] };
   differences.set(kind, differencesById.set(id, difference));

@@ -141,7 +141,8 @@ describe('in the store', () => {
     await runSync(second);
 
     await deleteAllData(first);
-    await syncInOrder(first, second);
+    await finishPendingErasure(first);
+    await runSync(second);
 
     expect(listStoredKinds(cloudStore)).toEqual(['erasure', 'erasure']);
   });

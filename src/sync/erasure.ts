@@ -7,7 +7,7 @@ import {
 import { RECORD_KINDS } from '../database/sync/recordTables';
 import { processInChunks } from '../lib/chunks';
 import { removeStoredImage } from '../services/storedImages';
-import { type Comparison, getDifferences } from './compareListing';
+import { addDifference, type Comparison, getDifferences } from './compareListing';
 import { type SyncRun, throwIfAborted } from './syncContext';
 
 const ERASURE_CHUNK_SIZE = 100;
@@ -48,6 +48,11 @@ export async function extendErasure(
   if (remainingIds.size === 0) return;
 
   const ids = [...remainingIds];
-  await run.database.runTransaction((transaction) => insertErasures(transaction, ids), 'sync');
+  const erasureIds = await run.database.runTransaction(
+    (transaction) => insertErasures(transaction, ids),
+    'sync',
+  );
+  // The new erasures have to be uploaded by this run, before it removes the files that they cover.
+  for (const id of erasureIds) addDifference(comparison, 'erasure', id);
   await eraseLocalRecords(run, ids);
 }

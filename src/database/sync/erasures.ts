@@ -6,7 +6,6 @@ import { refreshLabels } from '../labels/labelWrites';
 import { refreshMistake } from '../mistakes/mistakeWrites';
 import { analysisRequests, mistakeKnowledgePoints } from '../schema/analyses';
 import { images, mistakes, mistakeTags } from '../schema/mistakes';
-import { reviewLogs } from '../schema/reviews';
 import { settings } from '../schema/settings';
 import { erasedIds, erasures } from '../schema/sync';
 import { createVersion } from '../versions';
@@ -18,13 +17,15 @@ const MAX_IDS_PER_ERASURE = 2000;
 const ERASABLE_TABLES = Object.values(RECORD_TABLES).filter((table) => table !== erasures);
 const PRESERVED_TABLE_NAMES: string[] = [settings, erasures, erasedIds].map(getTableName);
 
-/** Stores the erasure records that tell other devices to drop `ids`. */
-export async function insertErasures(transaction: Transaction, ids: string[]): Promise<void> {
+/** Stores the erasure records that tell other devices to drop `ids`, and returns their ids. */
+export async function insertErasures(transaction: Transaction, ids: string[]): Promise<string[]> {
+  const erasureIds: string[] = [];
   for (const recordIds of splitIntoChunks(ids, MAX_IDS_PER_ERASURE)) {
-    await transaction.orm
-      .insert(erasures)
-      .values({ id: transaction.createId(), recordIds, ...createVersion(transaction) });
+    const id = transaction.createId();
+    await transaction.orm.insert(erasures).values({ id, recordIds, ...createVersion(transaction) });
+    erasureIds.push(id);
   }
+  return erasureIds;
 }
 
 export async function insertErasedIds({ orm }: Transaction, ids: string[]): Promise<void> {
