@@ -16,7 +16,7 @@ export type GraphLayout = { nodes: GraphNode[]; edges: [GraphNode, GraphNode][];
 /** The circle that encloses a shape. d3-force assigns its center and velocity. */
 type SimulationNode = Point & { vx?: number; vy?: number; shape: NodeShape; radius: number };
 
-const TICK_COUNT = 90;
+const TICK_COUNT = 120;
 /** Ticks per frame multiplied by nodes. Hermes takes about 7 ms for one tick of 150 nodes. */
 const NODE_TICKS_PER_FRAME = 150;
 const FINAL_ALPHA = 0.001;
@@ -73,7 +73,7 @@ async function createSimulation(
       .force('y', forceY().strength(0.14))
       .force(
         'collision',
-        forceCollide<SimulationNode>(({ radius }) => radius + COLLISION_PADDING).iterations(2),
+        forceCollide<SimulationNode>(({ radius }) => radius + COLLISION_PADDING),
       )
   );
 }
