@@ -12,7 +12,15 @@ module.exports = {
   slug: 'errata-dev',
   scheme: 'errata-dev',
   platforms: [...config.platforms, 'web'],
-  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+  ios: {
+    ...config.ios,
+    bundleIdentifier: `${config.ios.bundleIdentifier}.dev`,
+    // Metro and the development server use cleartext HTTP.
+    infoPlist: {
+      ...config.ios.infoPlist,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+  },
   android: { ...config.android, package: `${config.android.package}.dev` },
   web: { favicon: config.icon },
 };
