@@ -32,6 +32,27 @@ test('reports the error page of a proxy as unexpected_response', async () => {
   });
 });
 
+test('reports the 200 page of a captive portal as unexpected_response', async () => {
+  const { server, client } = createClient();
+  server.addRoute('GET /account', () => ({ status: 200, data: '<h1>Guest Wi-Fi</h1>' }));
+
+  await expect(client.get('/account')).rejects.toMatchObject({ code: 'unexpected_response' });
+});
+
+test.each([
+  ['the current token', 'revoked', 'revoked', 1],
+  ['a missing token', null, null, 1],
+  ['the token of an earlier session', 'revoked', 'new', 0],
+])('handles a 401 for %s', async (_name, sentToken, currentToken, expectedCallCount) => {
+  const onUnauthorized = jest.fn();
+  const readToken = jest.fn().mockResolvedValueOnce(sentToken).mockResolvedValue(currentToken);
+  const { client } = createClient({ readToken, onUnauthorized });
+
+  await expect(client.get('/account')).rejects.toMatchObject({ status: 401 });
+
+  expect(onUnauthorized).toHaveBeenCalledTimes(expectedCallCount);
+});
+
 test('repeats a request once with the same body after a 402', async () => {
   const { server, client } = createClient({ onEntitlementRequired: async () => true });
 
