@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import AccountMonitor from './src/app/account/AccountMonitor';
 import PlatformProviders from './src/app/core/PlatformProviders';
 import DataProviders from './src/app/data/DataProviders';
+import ReminderMonitor from './src/app/reminders/ReminderMonitor';
 import StoreMonitor from './src/app/subscription/StoreMonitor';
 import SyncProvider from './src/app/sync/SyncProvider';
 import ErrorBoundary from './src/components/states/ErrorBoundary';
@@ -12,15 +13,21 @@ import RecoveryScreen from './src/screens/recovery/RecoveryScreen';
 import type { Services } from './src/services/services';
 
 export default function App({ services }: { services: Services }): ReactElement {
+  const boundaryProps = { fallback: RecoveryScreen, onError: services.crashReporter.reportError };
+
   return (
     <PlatformProviders services={services}>
-      <ErrorBoundary fallback={RecoveryScreen} onError={services.crashReporter.reportError}>
+      <ErrorBoundary {...boundaryProps}>
         <DataProviders>
           <AccountMonitor />
           <StoreMonitor />
+          <ReminderMonitor />
           <SyncProvider>
             <LockGate>
-              <AppNavigation />
+              {/* An error in a screen must not stop sync or open the database a second time. */}
+              <ErrorBoundary {...boundaryProps}>
+                <AppNavigation />
+              </ErrorBoundary>
             </LockGate>
           </SyncProvider>
         </DataProviders>

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { useReminderScheduler } from '../app/reminders/useReminderScheduler';
 import SheetHost from '../components/sheets/SheetHost';
 import ToastHost from '../components/toasts/ToastHost';
 import { type Colors, darkColors } from '../styles/theme';
@@ -11,7 +10,6 @@ import RootNavigator from './RootNavigator';
 export default function AppNavigation(): ReactElement {
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
-  useReminderScheduler();
 
   return (
     <NavigationContainer theme={theme}>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import CameraScreen from '../screens/camera/CameraScreen';
 import CropScreen from '../screens/crop/CropScreen';
@@ -25,19 +26,29 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** A back swipe from anywhere but the edge would interrupt a pan. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** No screen is presented as a native modal, because it would appear above the lock and the sheets. */
 export default function RootNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, title: 'Errata' }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        title: 'Errata',
+        animation: isMotionReduced ? 'none' : 'default',
+      }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="MistakeDetail" component={MistakeDetailScreen} />
       <Stack.Screen name="EditMistake" component={EditMistakeScreen} />
       <Stack.Screen name="FilteredMistakes" component={FilteredMistakesScreen} />
-      {/* A back swipe from anywhere but the edge would interrupt a pan. */}
       <Stack.Screen
         name="KnowledgeGraph"
         component={KnowledgeGraphScreen}
-        options={{ fullScreenGestureEnabled: false }}
+        options={EDGE_SWIPE_OPTIONS}
       />
       <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -47,14 +58,22 @@ export default function RootNavigator(): ReactElement {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
       <Stack.Group
-        screenOptions={{ animation: 'slide_from_bottom', animationDuration: durations.medium }}
+        screenOptions={{
+          animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+          animationDuration: durations.medium,
+        }}
       >
         <Stack.Screen name="Camera" component={CameraScreen} />
-        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
       {/* The back swipe would interrupt a drag on a photo or in the drawing area. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_right', gestureEnabled: false }}>
+      <Stack.Group
+        screenOptions={{
+          animation: isMotionReduced ? 'none' : 'slide_from_right',
+          gestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Crop" component={CropScreen} />
         <Stack.Screen name="EditMasks" component={EditMasksScreen} />
         <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />

@@ -49,3 +49,18 @@ test('a render error is reported', async () => {
   await screen.findByText('Something went wrong');
   expect(device.services.crashReporter.reportError).toHaveBeenCalledWith(error);
 });
+
+test('a retry after a render error keeps the open database connection', async () => {
+  const openSqlConnection = jest.spyOn(device.services, 'openSqlConnection');
+  const getUri = jest.spyOn(device.services.documentStore, 'getUri').mockImplementation(() => {
+    throw new Error('render failed');
+  });
+  await launchApp(device);
+  await screen.findByText('Something went wrong');
+  getUri.mockRestore();
+
+  await pressButton('Try again');
+
+  await screen.findByText('Stored problem');
+  expect(openSqlConnection).toHaveBeenCalledTimes(1);
+});

@@ -4,9 +4,10 @@ import { useServices } from '../core/servicesContext';
 import { useDatabase } from '../data/databaseContext';
 import { startReminderScheduler } from './reminderScheduler';
 
-/** Keeps the scheduled reminders in step with the notebook. Call it once. */
-export function useReminderScheduler(): void {
+/** Keeps the scheduled reminders consistent with the review schedules. */
+export default function ReminderMonitor(): null {
   const database = useDatabase();
   const services = useServices();
   useEffect(() => startReminderScheduler(database, services), [database, services]);
+  return null;
 }
