@@ -18,7 +18,7 @@ export default function AccountMonitor(): null {
   const accountId = useAccount()?.id ?? null;
   const serverAccount = useAccountQuery().data;
 
-  const handleChange = (): void => void refreshAccount(queryClient);
+  const handleChange = (): void => refreshAccount(queryClient);
   useForegroundListener(handleChange);
   useServerEvent('connect', handleChange);
   useServerEvent('entitlement:changed', handleChange);

@@ -2,6 +2,7 @@ import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { getAccount } from '../../api/account';
 import type { Schemas } from '../../api/schemas';
+import { restartQueries } from '../data/queryClient';
 import { useAccount } from './useAccount';
 import { useApiClient } from './useApiClient';
 
@@ -21,8 +22,6 @@ export function useAccountQuery(): UseQueryResult<Schemas['Account']> {
   });
 }
 
-export async function refreshAccount(queryClient: QueryClient): Promise<void> {
-  // Invalidation alone would keep a first fetch that began before the change.
-  await queryClient.cancelQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
-  await queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+export function refreshAccount(queryClient: QueryClient): void {
+  restartQueries(queryClient, [ACCOUNT_QUERY_KEY]);
 }

@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { Database } from '../../database/database';
 import type { CrashReporter } from '../../services/crashReporter/crashReporter';
@@ -6,6 +6,9 @@ import { showToast } from '../toasts/toastStore';
 
 /** The first element of the key of every query that reads the database. */
 export const DATABASE_QUERY_KEY = 'database';
+
+/** A download commits many times a second, which would restart each query before it can finish. */
+const SYNC_INVALIDATION_INTERVAL_MS = 500;
 
 /** Creates a client whose database queries stay fresh until the next commit. */
 export function createQueryClient(database: Database, crashReporter: CrashReporter): QueryClient {
@@ -29,13 +32,29 @@ export function createQueryClient(database: Database, crashReporter: CrashReport
     },
   });
   queryClient.setQueryDefaults([DATABASE_QUERY_KEY], { staleTime: Infinity });
-
-  database.subscribeToCommits(() => {
-    // Invalidation alone would keep a first fetch that began before the commit.
-    void queryClient.cancelQueries({ queryKey: [DATABASE_QUERY_KEY] });
-    void queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
-  });
+  invalidateOnCommits(queryClient, database);
   return queryClient;
+}
+
+function invalidateOnCommits(queryClient: QueryClient, database: Database): void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function invalidateDatabaseQueries(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    restartQueries(queryClient, [DATABASE_QUERY_KEY]);
+  }
+
+  database.subscribeToCommits((origin) => {
+    if (origin === 'local') invalidateDatabaseQueries();
+    else timer ??= setTimeout(invalidateDatabaseQueries, SYNC_INVALIDATION_INTERVAL_MS);
+  });
+}
+
+/** Cancels first, because invalidation alone would keep a first fetch that began before the change. */
+export function restartQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  void queryClient.cancelQueries({ queryKey });
+  void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Resolves when the visible queries have read the latest commit. */
