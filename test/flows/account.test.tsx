@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { insertMistake, listTitles } from '../builders/mistakes';
-import { createSubscriberDevice } from '../builders/subscriber';
-import { completeSignIn, enterCode, submitEmail } from '../helpers/account';
-import { launchApp, openTab, pressButton } from '../helpers/app';
+import { createSubscriberDevice, setAccountSubscription } from '../builders/subscriber';
+import { completeSignIn, confirmAccountDeletion, enterCode, submitEmail } from '../helpers/account';
+import { advanceTimers, launchApp, openTab, pressButton } from '../helpers/app';
 
 let device;
 
@@ -71,6 +71,27 @@ describe('signing in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'That code is wrong or has expired.',
     );
+  });
+
+  test('a retry after a failed account request does not send the used code again', async () => {
+    device.server.failNext('GET /account', 503);
+    await completeSignIn();
+    await screen.findByRole('alert');
+
+    await pressButton('Sign in');
+
+    await screen.findByRole('button', { name: /learner@example.com/ });
+    expect(device.server.getRequestBodies('POST /auth/verify')).toHaveLength(1);
+  });
+
+  test('returns to Settings when the user went back during the verification', async () => {
+    device.server.setDelay('POST /auth/verify', 10_000);
+    await completeSignIn();
+    await pressButton('Back');
+
+    await advanceTimers(10_000);
+
+    expect(await screen.findByRole('button', { name: /learner@example.com/ })).toBeOnTheScreen();
   });
 
   test('sends a new code on request', async () => {
@@ -151,6 +172,18 @@ describe('a signed-in account', () => {
 
     expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
   });
+});
+
+test('Insights stay readable after deleting the account that provided the entitlement', async () => {
+  device = await createSubscriberDevice({ subscription: 'free' });
+  setAccountSubscription(device.server, 'active');
+  await insertMistake(device.database);
+  await launchAtAccount();
+
+  await confirmAccountDeletion();
+
+  await openTab('Insights');
+  expect(await screen.findByText('What to study first')).toBeOnTheScreen();
 });
 
 test('a token left in the keychain by an earlier install does not sign in', async () => {

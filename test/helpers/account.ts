@@ -17,3 +17,10 @@ export async function completeSignIn() {
 }
 
 export const findPaywall = () => screen.findByRole('heading', { name: 'Errata Plus' });
+
+/** Deletes the account from the Account sheet, which must be open. */
+export async function confirmAccountDeletion() {
+  await pressButton('Delete account');
+  await pressButton('Delete my account');
+  await screen.findByText('Account deleted');
+}

@@ -38,3 +38,7 @@ export async function suspendApp({ services }: TestDevice, duration: Duration) {
   services.clock.advanceTime(duration);
   await act(async () => services.appLifecycle.setState('active'));
 }
+
+export function advanceTimers(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

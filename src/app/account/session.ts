@@ -49,8 +49,8 @@ export async function startSession(
   database: Database,
   token: string,
 ): Promise<void> {
+  const account = toAccount(await getAccount(createTokenClient(services, token)));
   await services.secureStore.setItem(TOKEN_KEY, token);
-  const account = toAccount(await getAccount(createSessionClient(services, database)));
   await database.runTransaction((transaction) => updateSettings(transaction, { account }));
 }
 
@@ -59,9 +59,8 @@ export async function signOut(services: SessionServices, database: Database): Pr
   const token = await readSessionToken(services);
   await clearSession(services, database);
 
-  const client = createApiClient(services.apiTransport, { readToken: async () => token });
   // A token that could not be revoked has no remaining copy, and expires by itself.
-  deleteSession(client).catch(() => undefined);
+  deleteSession(createTokenClient(services, token)).catch(() => undefined);
 }
 
 export async function clearSession(
@@ -75,4 +74,9 @@ export async function clearSession(
 export function toAccount({ id, email, entitlement }: Schemas['Account']): Account {
   const expiresAt = entitlement.expiresAt === null ? null : Date.parse(entitlement.expiresAt);
   return { id, email, entitlement: { isActive: entitlement.isActive, expiresAt } };
+}
+
+/** Creates a client for a token that is not, or no longer, the stored one. */
+function createTokenClient({ apiTransport }: SessionServices, token: string | null): AxiosInstance {
+  return createApiClient(apiTransport, { readToken: async () => token });
 }

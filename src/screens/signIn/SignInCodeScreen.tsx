@@ -12,13 +12,7 @@ import { useCodeDelivery } from './hooks/useCodeDelivery';
 import { useCodeVerification } from './hooks/useCodeVerification';
 import { CODE_LENGTH } from './logic/signInCode';
 
-/** The email screen and this one. */
-const SIGN_IN_SCREEN_COUNT = 2;
-
-export default function SignInCodeScreen({
-  navigation,
-  route,
-}: ScreenProps<'SignInCode'>): ReactElement {
+export default function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const { email } = route.params;
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -27,10 +21,7 @@ export default function SignInCodeScreen({
 
   function submitCode(enteredCode: string): void {
     if (enteredCode.length < CODE_LENGTH) return setErrorMessage('Enter all six digits.');
-    verification.mutate(
-      { email, code: enteredCode },
-      { onSuccess: () => navigation.pop(SIGN_IN_SCREEN_COUNT) },
-    );
+    verification.mutate({ email, code: enteredCode });
   }
 
   function handleCodeChange(nextCode: string): void {

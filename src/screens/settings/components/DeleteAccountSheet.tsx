@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { deleteAccount } from '../../../api/account';
 import { hasStatus } from '../../../api/ApiError';
+import { deleteCurrentAccount } from '../../../app/account/deleteCurrentAccount';
 import { describeAccountError } from '../../../app/account/describeAccountError';
-import { clearSession } from '../../../app/account/session';
 import { useSignInRequest } from '../../../app/account/signInRequest';
-import { useApiClient } from '../../../app/account/useApiClient';
 import { useServices } from '../../../app/core/servicesContext';
 import { useDatabase } from '../../../app/data/databaseContext';
 import { showToast } from '../../../app/toasts/toastStore';
@@ -20,14 +18,10 @@ export default function DeleteAccountSheet({
 }: SheetVisibilityProps): ReactElement {
   const services = useServices();
   const database = useDatabase();
-  const apiClient = useApiClient();
   const requestSignIn = useSignInRequest();
 
   const { mutate, reset, isPending, error } = useMutation({
-    async mutationFn() {
-      await deleteAccount(apiClient);
-      await clearSession(services, database);
-    },
+    mutationFn: () => deleteCurrentAccount(services, database),
     onSuccess() {
       onClose();
       showToast({ message: 'Account deleted' });
