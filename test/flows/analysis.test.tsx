@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getAnalysis, saveAnalysis } from '../../src/database/analyses/analyses';
 import {
@@ -10,12 +10,11 @@ import { createSubscriberDevice, setAccountSubscription } from '../builders/subs
 import { CANNED_ANALYSIS } from '../fakes/fakeServer';
 import { completeSignIn, findPaywall } from '../helpers/account';
 import { launchAtMistake, launchAtNewMistake } from '../helpers/analysis';
-import { openTab, pressButton } from '../helpers/app';
+import { advanceTimers, openTab, pressButton, suspendApp } from '../helpers/app';
 
 const ROUTE = 'POST /analysis';
 
 const findNewCause = () => screen.findByText('The 7 was added instead of subtracted.');
-const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function launchAtAnalyzedMistake(device) {
   const mistakeId = await insertMistake(device.database);
@@ -78,6 +77,17 @@ describe('a successful analysis', () => {
     await advanceTimers(20_000);
 
     expect(await getAnalysis(device.database, mistakeId)).toMatchObject({ model: 'test-model' });
+  });
+
+  test('sends one request for two taps that precede a render', async () => {
+    await launchAtNewMistake(device);
+    const button = await screen.findByRole('button', { name: 'Analyze with AI' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await findNewCause();
+
+    expect(device.server.getRequestBodies(ROUTE)).toHaveLength(1);
   });
 
   test('counts toward the usage in Settings', async () => {
@@ -146,6 +156,28 @@ describe('a refused analysis', () => {
 
     expect(await screen.findByText('Daily limit reached')).toBeOnTheScreen();
     expect(await getAnalysisStatus(device.database, mistakeId)).toBe('done');
+  });
+
+  test('is offered again on the day after a 429', async () => {
+    device.server.failNext(ROUTE, 429);
+    await launchAtNewMistake(device);
+    await pressButton('Analyze with AI');
+    await screen.findByText('Daily limit reached');
+
+    await suspendApp(device, { days: 1 });
+
+    expect(await screen.findByRole('button', { name: 'Analyze with AI' })).toBeOnTheScreen();
+  });
+
+  test('is offered again once the device is back online', async () => {
+    device.services.connectivity.setOnline(false);
+    await launchAtNewMistake(device);
+    await pressButton('Analyze with AI');
+    await screen.findByText('Connect to analyze');
+
+    await act(async () => device.services.connectivity.setOnline(true));
+
+    expect(await screen.findByRole('button', { name: 'Analyze with AI' })).toBeOnTheScreen();
   });
 
   test('resumes after the sign-in that follows a 401', async () => {

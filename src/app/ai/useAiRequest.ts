@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { AxiosInstance } from 'axios';
+import { useEffect, useId } from 'react';
 
 import { ApiError, hasStatus } from '../../api/ApiError';
 import { refreshAccount } from '../account/accountQuery';
-import { useSignInRequest } from '../account/signInRequest';
-import { useAccount } from '../account/useAccount';
-import { useApiClient } from '../account/useApiClient';
+import { type SendRequest, useAuthorizedRequest } from '../account/useAuthorizedRequest';
 import { useServices } from '../core/servicesContext';
 import { waitForDatabaseQueries } from '../data/queryClient';
-import { useSubscriptionState } from '../subscription/useSubscriptionState';
+import { useSubscriberAction } from '../subscription/useSubscriberAction';
 import { type AiFailure, OfflineError, toAiFailure } from './aiFailure';
 
 export type AiRequest = { start(): void; isPending: boolean; failure: AiFailure | null };
@@ -18,33 +16,18 @@ export type AiRequest = { start(): void; isPending: boolean; failure: AiFailure 
  * Runs `sendRequest` once the user has a subscription, a connection and a session, and leads them to
  * whichever is missing. The request continues if the user leaves the screen.
  */
-export function useAiRequest(sendRequest: (apiClient: AxiosInstance) => Promise<void>): AiRequest {
-  const { connectivity, crashReporter } = useServices();
+export function useAiRequest(sendRequest: SendRequest): AiRequest {
+  const { appLifecycle, connectivity, crashReporter } = useServices();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const apiClient = useApiClient();
-  const account = useAccount();
-  const subscriptionState = useSubscriptionState();
-  const requestSignIn = useSignInRequest();
+  const sendAuthorizedRequest = useAuthorizedRequest(sendRequest);
+  const mutationKey = ['aiRequest', useId()];
 
-  async function signInAndSend(): Promise<void> {
-    if (await requestSignIn()) await sendRequest(apiClient);
-  }
-
-  async function sendWithSession(): Promise<void> {
-    if (!account) return signInAndSend();
-    try {
-      await sendRequest(apiClient);
-    } catch (error) {
-      if (!hasStatus(error, 401) || !navigation.isFocused()) throw error;
-      await signInAndSend();
-    }
-  }
-
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationKey,
     async mutationFn() {
       if (!(await connectivity.isOnline())) throw new OfflineError();
-      await sendWithSession().finally(() => waitForDatabaseQueries(queryClient));
+      await sendAuthorizedRequest().finally(() => waitForDatabaseQueries(queryClient));
     },
     onError(error) {
       if (hasStatus(error, 402) && navigation.isFocused()) {
@@ -53,12 +36,20 @@ export function useAiRequest(sendRequest: (apiClient: AxiosInstance) => Promise<
       const isExpected = error instanceof ApiError || error instanceof OfflineError;
       if (!isExpected) crashReporter.reportError(error);
     },
-    onSettled: () => void refreshAccount(queryClient),
+    onSettled: () => refreshAccount(queryClient),
+  });
+  const failure = error && toAiFailure(error);
+
+  const start = useSubscriberAction(() => {
+    // A second tap can arrive before the render that shows `isPending`.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutate();
   });
 
-  return {
-    start: () => (subscriptionState === 'active' ? mutate() : navigation.navigate('Paywall')),
-    isPending,
-    failure: error && toAiFailure(error),
-  };
+  // These two failures describe a temporary condition, which a mounted screen can outlast.
+  useEffect(() => {
+    if (failure === 'offline') return connectivity.subscribe((isOnline) => isOnline && reset());
+    if (failure === 'dailyLimit') return appLifecycle.subscribe(reset);
+  }, [appLifecycle, connectivity, failure, reset]);
+
+  return { start, isPending, failure };
 }
