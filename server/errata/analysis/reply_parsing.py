@@ -3,28 +3,14 @@
 import json
 import re
 
-# Matches a JSON escape, or else a lone backslash. `\frac`, `\times` and `\neq` are valid JSON
-# too, but would decode to a control character and the remainder of the TeX command.
-BACKSLASH_PATTERN = re.compile(
-    r"""
-    (?P<json_escape> \\ (?:
-        ["\\/]
-      | u[0-9a-fA-F]{4}
-      | [bfrt] (?![a-z])
-      | n (?! (?:abla|[gl]?eq|otin|su[bp]seteq) (?![a-z]) )
-          # A line can begin with these letters, so they are TeX only before a closing dollar sign.
-          (?! (?:e|eg|exists|i|less|mid|ot|parallel|u) (?![a-z]) [^$"]* (?<!\s) \$ (?!\$) )
-    ))
-    | \\
-    """,
-    re.VERBOSE,
-)
+from errata.analysis.tex_escaping import escape_tex_commands
+
 OBJECT_START_PATTERN = re.compile(r'\{\s*"')
 
 
 def extract_json_object(content: str) -> object:
     """Return the last top-level JSON object in `content`, or raise ValueError if it has none."""
-    text = _escape_tex_commands(_remove_reasoning(content))
+    text = escape_tex_commands(_remove_reasoning(content))
     # strict=False accepts a literal newline inside a string.
     decoder = json.JSONDecoder(strict=False)
     last_object = None
@@ -43,7 +29,3 @@ def extract_json_object(content: str) -> object:
 def _remove_reasoning(content: str) -> str:
     # Some chat templates put the opening tag in the prompt, and truncation drops the closing tag.
     return content.rpartition("</think>")[2].partition("<think>")[0]
-
-
-def _escape_tex_commands(text: str) -> str:
-    return BACKSLASH_PATTERN.sub(lambda match: match["json_escape"] or r"\\", text)

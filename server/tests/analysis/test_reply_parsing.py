@@ -11,6 +11,9 @@ TEX_SAMPLES = [
     r"$\sqrt{2} \cdot \underline{x}$",
     r"$E = h\nu$",
     r"$a \ne 0$",
+    r"$$a \ne 0$$",
+    r"$ a \ne 0 $",
+    r"$A \ncong B \nRightarrow f \nearrow$",
     r"$\nabla f \notin \{1\}$",
     r"$50\,\%$",
 ]
@@ -30,6 +33,9 @@ def test_restores_unescaped_tex(text):
         "They are\nparallel lines, so $a = b$",
         "Substitute:\nu = 3, so $x = 1$",
         "Cases:\ni) $x > 0$",
+        "$a$ 的情况:\ni) 当$x > 0$",
+        "A pen costs $3,\nless than US$12",
+        "for x in y:\n\tprint(x)",
         'Say "théorème" {"a": 1} 方程',
     ],
 )
