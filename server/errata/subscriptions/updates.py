@@ -47,13 +47,12 @@ def _lock_subscription(transaction: Transaction) -> Subscription:
 
 
 def _is_stale(transaction: Transaction, subscription: Subscription) -> bool:
-    # The refund of a past billing period is newly signed, but must not end the current period.
-    is_past_period = (
-        transaction.purchase_date is not None
-        and subscription.purchased_at is not None
-        and transaction.purchase_date < subscription.purchased_at
-    )
-    return is_past_period or transaction.signed_date < subscription.signed_at
+    """Order by billing period, then by signedDate within one period."""
+    # The refund of a past period can be signed after the renewal, and must not override it.
+    purchase_date, stored_purchase_date = transaction.purchase_date, subscription.purchased_at
+    if purchase_date and stored_purchase_date and purchase_date != stored_purchase_date:
+        return purchase_date < stored_purchase_date
+    return transaction.signed_date < subscription.signed_at
 
 
 def _apply_update(update: SubscriptionUpdate, subscription: Subscription) -> None:

@@ -49,6 +49,16 @@ def test_keeps_the_entitlement_when_a_past_period_is_refunded(subscriber, send_n
     assert get_entitlement(subscriber)["isActive"] is True
 
 
+def test_applies_a_renewal_that_arrives_after_the_refund_of_a_past_period(
+    subscriber, send_notification
+):
+    send_notification(signedDate=LATER_DATE + 1, revocationDate=LATER_DATE + 1)
+
+    send_notification(signedDate=LATER_DATE, purchaseDate=LATER_DATE)
+
+    assert get_entitlement(subscriber)["isActive"] is True
+
+
 def test_keeps_the_entitlement_during_a_grace_period(subscriber, send_notification):
     send_notification(GRACE_PERIOD, expiresDate=LATER_DATE)
 
