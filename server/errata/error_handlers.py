@@ -4,6 +4,7 @@ import kombu.exceptions
 import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify, request
+from gunicorn.http.errors import ParseException
 from psycopg.errors import ForeignKeyViolation
 from redis import RedisError
 from werkzeug.exceptions import RequestEntityTooLarge
@@ -27,6 +28,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_framework_error)
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(RequestEntityTooLarge, _handle_oversized_body)
+    app.register_error_handler(ParseException, _handle_malformed_chunk)
     app.register_error_handler(sqlalchemy.exc.IntegrityError, _handle_integrity_error)
     for error_class in (*POSTGRESQL_ERRORS, *REDIS_ERRORS):
         app.register_error_handler(error_class, _handle_outage)
@@ -57,6 +59,11 @@ def _handle_framework_error(error: HTTPError) -> Response:
 def _handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
     message = f"The request body must be at most {request.max_content_length} bytes"
     return build_error_response(ErrorCode.PAYLOAD_TOO_LARGE, message)
+
+
+def _handle_malformed_chunk(_error: ParseException) -> Response:
+    # The exception's message quotes the request body, so it must not reach the log.
+    return build_error_response(ErrorCode.BAD_REQUEST, "The chunked request body is malformed")
 
 
 def _handle_integrity_error(error: sqlalchemy.exc.IntegrityError) -> Response:

@@ -1,3 +1,7 @@
+from contextlib import closing
+from http.client import HTTPConnection
+from urllib.parse import urlsplit
+
 import pytest
 
 from tests.support.helpers import get_error
@@ -16,6 +20,13 @@ from tests.support.helpers import get_error
 )
 def test_responds_400_to_malformed_json(client, body):
     assert get_error(client.post("/auth/code", content=body)) == (400, "bad_request")
+
+
+def test_responds_400_to_a_malformed_chunked_body(api_server):
+    with closing(HTTPConnection(urlsplit(api_server.url).netloc)) as connection:
+        connection.request("POST", "/auth/code", b"{}\r\n", {"Transfer-Encoding": "chunked"})
+
+        assert connection.getresponse().status == 400
 
 
 @pytest.mark.parametrize("body", [b"null", b"[]", b"1"])
@@ -45,10 +56,10 @@ def test_responds_405_to_an_unsupported_method(client):
     assert get_error(client.post("/health")) == (405, "method_not_allowed")
 
 
-def test_hides_the_cause_of_an_unexpected_exception(app, client):
-    app.add_url_rule("/failure", view_func=lambda: 1 / 0)
+def test_hides_the_cause_of_an_unexpected_exception(app, client, monkeypatch):
+    monkeypatch.setitem(app.view_functions, "health.get_health", lambda: 1 / 0)
 
-    assert client.get("/failure").json() == {
+    assert client.get("/health").json() == {
         "code": "internal_error",
         "message": "Internal Server Error",
     }
