@@ -35,11 +35,11 @@ def respond_with_sample(request: Request) -> Response:
 
 @contextmanager
 def run_model_server(
-    port: int, respond: Callable[[Request], Response] = respond_with_sample
+    port: int, handle_request: Callable[[Request], Response] = respond_with_sample
 ) -> Iterator[str]:
-    """Serve `respond` on `port`, or on a free port if it is 0, and yield the base URL."""
+    """Serve `handle_request` on `port`, or on a free port if it is 0, and yield the base URL."""
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    server = make_server("127.0.0.1", port, Request.application(respond), threaded=True)
+    server = make_server("127.0.0.1", port, Request.application(handle_request), threaded=True)
     Thread(target=server.serve_forever, daemon=True).start()
     try:
         yield f"http://127.0.0.1:{server.port}/v1"

@@ -11,7 +11,8 @@ def main() -> None:
     configure_environment(load_dev_settings())
     settings = load_settings(Settings)
     require_redis(str(settings.redis_url))
-    celery = create_app(settings, FakeTransactionVerifier()).extensions["celery"]
+    app = create_app(settings, FakeTransactionVerifier(), async_mode="threading")
+    celery = app.extensions["celery"]
     celery.worker_main(["--quiet", "worker", "--pool=solo", "--without-mingle", "--loglevel=INFO"])
 
 

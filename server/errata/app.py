@@ -47,7 +47,7 @@ def create_base_app() -> APIFlask:
 
 
 def create_app(
-    settings: Settings, verifier: TransactionVerifier, async_mode: AsyncMode = "threading"
+    settings: Settings, verifier: TransactionVerifier, async_mode: AsyncMode
 ) -> APIFlask:
     app = create_base_app()
     app.secret_key = settings.secret_key.get_secret_value()

@@ -1,4 +1,5 @@
 from contextlib import ExitStack
+from functools import lru_cache
 
 import httpx
 import pytest
@@ -40,7 +41,7 @@ def environment(app_store, model, trusted_authority):
         run_model_server(0, model.handle_request) as model_url,
         create_environment(app_store, model_url) as environment,
     ):
-        # This also spares each test's app from loading the system's CA bundle.
+        # This also spares each app from loading the system's CA bundle.
         yield environment | {"SSL_CERT_FILE": authority_path}
 
 
@@ -69,9 +70,16 @@ def process_environment(environment, environment_overrides, monkeypatch):
         monkeypatch.setenv(name, value)
 
 
+# The limiter, Socket.IO and Celery are bound to the newest app, so only that one can be reused.
+@lru_cache(maxsize=1)
+def get_cached_app(**_environment_overrides):
+    return create_production_app("threading")
+
+
 @pytest.fixture
-def app(environment, process_environment, model):
-    app = create_production_app("threading")
+def app(environment, environment_overrides, process_environment, model):
+    """The production app with no data. Tests share it, so change it only through `monkeypatch`."""
+    app = get_cached_app(**environment_overrides)
     yield app
     model.reset()
     delete_redis_keys(environment["REDIS_URL"], environment["REDIS_KEY_PREFIX"])
@@ -83,9 +91,9 @@ def app(environment, process_environment, model):
 
 
 @pytest.fixture
-def mailbox(app, environment):
+def mailbox(app, environment, monkeypatch):
     """The mail that reaches the SMTP server. Tasks of `app` run inside the request."""
-    app.extensions["celery"].conf.task_always_eager = True
+    monkeypatch.setitem(app.extensions["celery"].conf, "task_always_eager", True)
     mailbox = Mailbox()
     with run_smtp_sink(int(environment["MAIL_PORT"]), mailbox.messages.append):
         yield mailbox

@@ -9,15 +9,15 @@ from errata.errors import ApiError, ErrorCode
 from errata.events import Event, emit_event
 from errata.openapi import describe_errors
 from errata.sync import storage
-from errata.sync.schemas import FileList, FileListHeaders, FilePath, FileUpload
+from errata.sync.schemas import FileList, FileListHeaders, FileParameters, FileUpload
 from errata.sync.uploads import authorize_upload, get_quota_bytes, read_upload
 
 blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
 
 # The `path` converter lets a name with a slash reach validation, which names the cause.
 FILE_RULE = "/files/<path:name>"
-# A view receives both Flask's raw `name` and the validated `path`.
-validate_file_name = blueprint.input(FilePath, location="path", arg_name="path")
+# A view receives both Flask's raw `name` and the validated `parameters`.
+validate_file_name = blueprint.input(FileParameters, location="path", arg_name="parameters")
 
 ETAG_HEADER = {"ETag": {"required": True, "schema": {"type": "string"}}}
 LISTING_RESPONSES: dict[int, Any] = {
@@ -54,7 +54,7 @@ def list_files(headers: FileListHeaders) -> Response:
     operation_id="downloadFile",
     responses=describe_errors(ErrorCode.NOT_FOUND, ErrorCode.VALIDATION_FAILED),
 )
-def download_file(name: str, path: FilePath) -> Response:
+def download_file(name: str, parameters: FileParameters) -> Response:
     """Download a file."""
     content = storage.read_file(get_current_user_id(), name)
     if content is None:
@@ -72,10 +72,10 @@ def download_file(name: str, path: FilePath) -> Response:
     operation_id="uploadFile",
     responses=describe_errors(ErrorCode.ENTITLEMENT_REQUIRED, ErrorCode.STORAGE_QUOTA_EXCEEDED),
 )
-def upload_file(name: str, path: FilePath, body: FileUpload) -> str:
+def upload_file(name: str, parameters: FileParameters, body: FileUpload) -> str:
     """Create or replace a file."""
     user_id = get_current_user_id()
-    storage.write_file(user_id, name, read_upload(body.file), get_quota_bytes(path.kind))
+    storage.write_file(user_id, name, read_upload(body.file), get_quota_bytes(parameters.kind))
     emit_event(Event.SYNC_CHANGED, user_id)
     return ""
 
@@ -85,7 +85,7 @@ def upload_file(name: str, path: FilePath, body: FileUpload) -> str:
 @validate_file_name
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(operation_id="deleteFile", responses=describe_errors(ErrorCode.VALIDATION_FAILED))
-def delete_file(name: str, path: FilePath) -> str:
+def delete_file(name: str, parameters: FileParameters) -> str:
     """Delete a file if it exists."""
     storage.delete_file(get_current_user_id(), name)
     return ""

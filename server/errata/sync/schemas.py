@@ -13,7 +13,7 @@ FILE_NAME_PATTERN = (
 )
 
 
-class FilePath(BaseModel):
+class FileParameters(BaseModel):
     name: Annotated[str, Field(pattern=FILE_NAME_PATTERN)]
 
     @property

@@ -12,7 +12,7 @@ from errata.auth.sessions import get_current_user_id
 from errata.database import release_connection
 from errata.errors import ApiError, ErrorCode
 from errata.subscriptions.entitlements import EntitlementRequiredError, find_subscription
-from errata.sync.schemas import FilePath
+from errata.sync.schemas import FileParameters
 from errata.sync.storage import find_version
 
 MAX_FILE_BYTES = 10 * 1024**2
@@ -29,7 +29,7 @@ def authorize_upload(view: Callable[P, R]) -> Callable[P, R]:
 
     @wraps(view)
     def check_upload(*args: P.args, **kwargs: P.kwargs) -> R:
-        kind = FilePath.model_validate(request.view_args).kind
+        kind = FileParameters.model_validate(request.view_args).kind
         if not _can_upload(get_current_user_id(), kind):
             raise EntitlementRequiredError
         release_connection()

@@ -12,6 +12,10 @@ def get_user_data(model):
     return json.loads(model.requests[0].json["messages"][1]["content"])
 
 
+def get_json_schema(model):
+    return model.requests[0].json["response_format"]["json_schema"]
+
+
 @pytest.mark.parametrize("path", ["/analysis", "/summary"])
 def test_requires_an_entitlement(user, path):
     assert get_error(user.post(path, json={})) == (402, "entitlement_required")
@@ -56,10 +60,15 @@ def test_calls_chat_completions_with_the_configured_model(subscriber, model):
 def test_requests_a_strict_json_schema(subscriber, model):
     subscriber.post_analysis()
 
-    json_schema = model.requests[0].json["response_format"]["json_schema"]
-    schema = json_schema["schema"]
-    assert (json_schema["strict"], schema["additionalProperties"]) == (True, False)
-    assert schema["required"] == ["cause", "solutionSteps", "knowledgePoints", "suggestion"]
+    json_schema = get_json_schema(model)
+    assert (json_schema["strict"], json_schema["schema"]["additionalProperties"]) == (True, False)
+
+
+def test_requires_every_reply_field_in_the_json_schema(subscriber, model):
+    subscriber.post_analysis()
+
+    required_fields = get_json_schema(model)["schema"]["required"]
+    assert required_fields == ["cause", "solutionSteps", "knowledgePoints", "suggestion"]
 
 
 @pytest.mark.parametrize(

@@ -31,9 +31,11 @@ def test_allows_300_codes_from_one_ip_address_within_an_hour(client):
     ("environment_overrides", "expected_address"),
     [({}, "127.0.0.1"), ({"TRUSTED_PROXY_COUNT": "1"}, "192.0.2.2")],
 )
-def test_reads_x_forwarded_for_from_trusted_proxies_only(app, client, expected_address):
-    app.add_url_rule("/address", view_func=get_remote_address)
+def test_reads_x_forwarded_for_from_trusted_proxies_only(
+    app, client, monkeypatch, expected_address
+):
+    monkeypatch.setitem(app.view_functions, "health.get_health", get_remote_address)
 
-    response = client.get("/address", headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"})
+    response = client.get("/health", headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"})
 
     assert response.text == expected_address

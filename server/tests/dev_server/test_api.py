@@ -1,10 +1,13 @@
 import json
-import subprocess
+import os
 from base64 import urlsafe_b64encode
+from email import message_from_string
+from unittest.mock import patch
 
 import httpx
 import pytest
 
+from dev import api
 from dev.postgresql import drop_database, replace_database_name
 from dev.processes import run_module
 from harness.api_client import ApiClient
@@ -92,6 +95,14 @@ def test_saves_sign_in_mail_in_the_mail_directory(dev_client, mail_directory):
     assert "To: new@example.com" in path.read_text().splitlines()
 
 
+def test_prints_the_sign_in_code(tmp_path, capsys):
+    message = message_from_string("To: new@example.com\nSubject: 123456 is your code\n\n")
+
+    api.record_message(tmp_path, message)
+
+    assert capsys.readouterr().out == "Mail to new@example.com: 123456 is your code\n"
+
+
 @pytest.mark.parametrize(
     ("origin", "expected_header"),
     [(PREVIEW_ORIGIN, "authorization, if-none-match"), ("http://localhost:1", None)],
@@ -118,12 +129,13 @@ def test_exposes_the_etag_to_the_preview(dev_client):
     ("variable", "scheme", "service_name"),
     [("DATABASE_URL", "postgresql", "PostgreSQL"), ("REDIS_URL", "redis", "Redis")],
 )
-def test_prints_one_line_for_an_unreachable_service(
+def test_exits_with_one_line_for_an_unreachable_service(
     dev_environment, variable, scheme, service_name
 ):
     environment = dev_environment | {variable: f"{scheme}://127.0.0.1:{find_free_port()}/0"}
 
-    with run_module(["dev.api"], environment, subprocess.PIPE) as process:
-        [line] = b"".join(process.communicate()).decode().splitlines()
+    with patch.dict(os.environ, environment), pytest.raises(SystemExit) as exit_info:
+        api.main()
 
+    [line] = str(exit_info.value).splitlines()
     assert line.startswith(f"{service_name} is unavailable: start it, or set {variable} in")

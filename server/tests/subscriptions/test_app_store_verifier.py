@@ -28,10 +28,10 @@ def test_rejects_a_chain_that_was_invalid_at_signed_date(app_store, verify_paylo
 @pytest.mark.parametrize("trusted_names", [[], ["root"], ["root", "intermediate"]])
 def test_rejects_certificates_of_another_authority(app_store, verify_payload, trusted_names):
     trusted_key_pairs = {name: getattr(app_store, name) for name in trusted_names}
-    forger = replace(generate_app_store(), **trusted_key_pairs)
+    untrusted_store = replace(generate_app_store(), **trusted_key_pairs)
 
     with pytest.raises(InvalidTransactionError, match="does not chain"):
-        verify_payload(forger.sign_payload())
+        verify_payload(untrusted_store.sign_payload())
 
 
 def test_rejects_a_trusted_chain_with_the_signature_of_another_key(app_store, verify_payload):

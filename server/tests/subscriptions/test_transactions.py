@@ -35,7 +35,7 @@ def test_rejects_a_forged_transaction(user):
         {"expiresDate": None},
     ],
 )
-def test_rejects_an_authentic_transaction_for_something_else(user, app_store, fields):
+def test_rejects_an_authentic_transaction_with_an_invalid_field(user, app_store, fields):
     response = user.put_subscription(app_store.sign_transaction(**fields))
 
     assert get_error(response) == (422, "invalid_transaction")

@@ -9,15 +9,15 @@ class ModelStub:
 
     def reset(self):
         self.requests = []
-        self.respond = respond_with_sample
+        self._build_response = respond_with_sample
 
     def handle_request(self, request):
         request.get_json()  # Caches the body, which is unreadable once the connection closes.
         self.requests.append(request)
-        return self.respond(request)
+        return self._build_response(request)
 
     def set_response(self, response):
-        self.respond = lambda _request: response
+        self._build_response = lambda _request: response
 
     def set_content(self, content, finish_reason="stop"):
         self.set_response(build_completion(content, finish_reason))
