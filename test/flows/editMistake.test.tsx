@@ -5,6 +5,7 @@ import { setMistakeDeleted, updateMistake } from '../../src/database/mistakes/mi
 import { createTestDevice } from '../builders/device';
 import { insertMistake } from '../builders/mistakes';
 import {
+  advanceTimers,
   enterText,
   launchApp,
   pressButton,
@@ -37,7 +38,7 @@ async function saveChanges() {
 
 async function applySyncedWrite(write) {
   await act(() => device.database.runTransaction(write, 'sync'));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTimers(100);
 }
 
 test('Mistake Detail shows the saved change', async () => {
@@ -130,6 +131,25 @@ describe('a masked photo', () => {
     await pressButton('Done');
 
     expect(await saveChanges()).toMatchObject({ imageMasks: [] });
+  });
+
+  test('closing the mask editor after a change asks first', async () => {
+    await pressButton('Cover answers');
+    await pressButton('Add cover');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('The covers will stay as they were.')).toBeOnTheScreen();
+  });
+
+  test('discarding in the mask editor keeps the previous masks', async () => {
+    await pressButton('Cover answers');
+    await pressButton('Add cover');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect((await saveChanges()).imageMasks).toHaveLength(2);
   });
 
   test('the masks turn with the photo', async () => {

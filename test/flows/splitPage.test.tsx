@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../builders/device';
-import { enterText, launchApp, pressButton, pressControl, selectChoice } from '../helpers/app';
+import {
+  advanceTimers,
+  enterText,
+  launchApp,
+  pressButton,
+  pressControl,
+  selectChoice,
+} from '../helpers/app';
 import {
   listSavedMistakes,
   saveUnderMath,
@@ -16,6 +23,19 @@ beforeEach(async () => {
   device = await createTestDevice();
   await launchApp(device);
   await startCapture('Photos');
+});
+
+test('the selection survives a switch to Crop one and back', async () => {
+  device.services.textRecognizer.recognizeLines.mockResolvedValue(
+    createLineColumn(['1. Add', '2. Subtract', '3. Divide']),
+  );
+  await selectChoice('Split page');
+  await pressControl('checkbox', 'Problem 2');
+
+  await selectChoice('Crop one');
+  await selectChoice('Split page');
+
+  expect(await screen.findByRole('checkbox', { name: 'Problem 2' })).toBeChecked();
 });
 
 describe('two of three numbered problems', () => {
@@ -78,7 +98,7 @@ describe('two of three numbered problems', () => {
     await saveFirstProblem();
 
     await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
 
     expect(await listSavedMistakes(device)).toHaveLength(1);
   });

@@ -67,8 +67,13 @@ export default function CropScreen({ navigation, route }: ScreenProps<'Crop'>): 
       {crop && mode === 'single' && (
         <SingleCrop crop={crop} submission={submission} onChange={setCrop} />
       )}
-      {crop && mode === 'split' && (
-        <PageSplitter key={crop.quarterTurns} crop={crop} submission={submission} />
+      {crop && (
+        <PageSplitter
+          key={crop.quarterTurns}
+          crop={crop}
+          submission={submission}
+          isVisible={mode === 'split'}
+        />
       )}
     </DarkScreen>
   );

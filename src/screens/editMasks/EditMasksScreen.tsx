@@ -14,6 +14,7 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import TranslucentMask from '../../components/photo/TranslucentMask';
 import { setItem } from '../../lib/setItem';
 import type { ScreenProps } from '../../navigation/routes';
+import DiscardMasksSheet from './components/DiscardMasksSheet';
 
 const NEW_MASK = { left: 0.3, top: 0.35, width: 0.4, height: 0.3 };
 
@@ -77,6 +78,7 @@ export default function EditMasksScreen({
         />
         <Button label="Done" onPress={handleDone} style={styles.primaryAction} />
       </ScreenFooter>
+      <DiscardMasksSheet hasChanges={masks !== route.params.masks} />
     </DarkScreen>
   );
 }

@@ -10,30 +10,35 @@ import type { CropSubmission } from '../hooks/useCropSubmission';
 import CropFooter from './CropFooter';
 import RegionCheckbox from './RegionCheckbox';
 
-type Region = { frame: Frame; isSelected: boolean };
+export type Region = { frame: Frame; isSelected: boolean };
 
 const NEW_REGION: Region = {
   frame: { left: 0.1, top: 0.4, width: 0.8, height: 0.2 },
   isSelected: true,
 };
 
-type RegionPickerProps = { crop: PhotoCrop; detectedFrames: Frame[]; submission: CropSubmission };
+type RegionPickerProps = {
+  crop: PhotoCrop;
+  regions: Region[];
+  hint: string;
+  submission: CropSubmission;
+  onChange(regions: Region[]): void;
+};
 
 export default function RegionPicker({
   crop,
-  detectedFrames,
+  regions,
+  hint,
   submission,
+  onChange,
 }: RegionPickerProps): ReactElement {
-  const [regions, setRegions] = useState(() =>
-    detectedFrames.map((frame) => ({ frame, isSelected: false })),
-  );
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
   const crops = regions
     .filter(({ isSelected }) => isSelected)
     .map(({ frame }) => ({ ...crop, frame }));
 
   function setRegion(index: number, region: Region): void {
-    setRegions(setItem(regions, index, region));
+    onChange(setItem(regions, index, region));
     setActiveIndex(region.isSelected ? index : null);
   }
 
@@ -55,11 +60,7 @@ export default function RegionPicker({
         quarterTurns={crop.quarterTurns}
         frames={regions.map(({ frame }) => frame)}
         activeIndex={activeIndex}
-        hint={
-          detectedFrames.length > 0
-            ? 'Tap the ones you got wrong. Drag an edge to adjust.'
-            : 'No problem numbers found. Draw a box around each one you got wrong.'
-        }
+        hint={hint}
         renderFrame={renderRegion}
         onChange={({ index, frame }) => setRegion(index, { frame, isSelected: true })}
       />
