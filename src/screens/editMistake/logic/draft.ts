@@ -25,9 +25,15 @@ import type { DocumentStore } from '../../../services/documentStore/documentStor
 /** `unsynced` is a stored photo whose file has not reached this device yet. */
 export type DraftPhoto = CroppedPhoto | 'unsynced' | null;
 
+/** SQLite ends a string at U+0000, which text copied from a PDF can contain. */
+function removeNullCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite(removeNullCharacters)
     .trim()
     .superRefine((text, context) => {
       const excessLength = countCharacters(text) - maxLength;
