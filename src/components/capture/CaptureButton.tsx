@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { usePendingPhoto } from '../../app/capture/usePendingPhoto';
-import { useToastStore } from '../../app/toasts/toastStore';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { durations, radii, sizes, spacing } from '../../styles/theme';
+import { durations, radii, spacing } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import { useSheet } from '../sheets/useSheet';
+import { useToastStackHeight } from '../toasts/toastLayout';
 import PhotoSourceSheet from './PhotoSourceSheet';
 
 const BUTTON_SIZE = 60;
@@ -20,7 +20,7 @@ export default function CaptureButton(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const sheet = useSheet();
-  const toastOffset = useToastStore(({ toasts }) => toasts.length * (sizes.toast + spacing.sm));
+  const toastOffset = useToastStackHeight((height) => (height > 0 ? height + spacing.sm : 0));
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(-toastOffset, { duration: durations.medium }) }],
   }));
