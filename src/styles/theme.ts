@@ -94,6 +94,9 @@ export const sizes = {
 
 export const durations = { short: 150, medium: 220 } as const;
 
+/** Limits the system text size where the space cannot grow, such as in a header or a chart. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const fontFamilies = {
   medium: 'Figtree_500Medium',
   semiBold: 'Figtree_600SemiBold',

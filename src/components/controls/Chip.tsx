@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, sizes, spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import ColorDot from '../ColorDot';
 import Icon from '../Icon';
 import { useRaisedColor } from '../layout/surface';
@@ -32,6 +33,7 @@ export default function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useRaisedColor();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'accent' : 'secondaryLabel';
 
   return (
@@ -44,7 +46,12 @@ export default function Chip({
       <View style={[styles.chip, { backgroundColor }, isSelected && styles.selected]}>
         {dotColor !== undefined && <ColorDot color={dotColor} />}
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="control"
+          color={color}
+          numberOfLines={isLargeText ? 2 : 1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={14} color={color} />}

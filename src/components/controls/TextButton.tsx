@@ -14,6 +14,7 @@ type TextButtonProps = {
   variant?: TextVariant;
   trailingIcon?: LucideIcon;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -24,11 +25,17 @@ export default function TextButton({
   variant = 'bodyStrong',
   trailingIcon,
   isDisabled,
+  maxFontSizeMultiplier,
   style,
 }: TextButtonProps): ReactElement {
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={[styles.button, style]}>
-      <Text variant={variant} color={color}>
+      <Text
+        variant={variant}
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
@@ -45,4 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  label: { flexShrink: 1 },
 });

@@ -9,11 +9,13 @@ import { durations, spacing } from '../../styles/theme';
 import TextButton from '../controls/TextButton';
 import AnswerComparison from '../mistake/AnswerComparison';
 import Notice from '../states/Notice';
+import { useAnnouncement } from '../states/useAnnouncement';
 
 type RevealedAnswerProps = { mistake: Mistake; onLayout(event: LayoutChangeEvent): void };
 
 export default function RevealedAnswer({ mistake, onLayout }: RevealedAnswerProps): ReactElement {
   const navigation = useNavigation();
+  useAnnouncement('Answer shown');
 
   return (
     <Animated.View

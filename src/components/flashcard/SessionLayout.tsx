@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../styles/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../styles/theme';
 import BackButton from '../controls/BackButton';
 import IconButton from '../controls/IconButton';
 import Row from '../layout/Row';
@@ -38,7 +38,7 @@ export default function SessionLayout({
               aria-live="polite"
               variant="caption"
               color="secondaryLabel"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.counter}
             >
               {`${cardNumber} / ${totalCount}`}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import Touchable from '../controls/Touchable';
 import ProgressBar from '../ProgressBar';
 import Text from '../Text';
@@ -28,9 +29,11 @@ export default function BarRow({
   value,
   onPress,
 }: BarRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
-      <View style={{ width: textWidth }}>{children}</View>
+      <View style={{ width: isLargeText ? '100%' : textWidth }}>{children}</View>
       <ProgressBar fraction={fraction} color={color} />
       <Text variant="control" align="right" style={styles.value}>
         {value}
@@ -43,8 +46,10 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: 6,
   },
   value: { minWidth: 38 },

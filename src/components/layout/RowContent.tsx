@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing, type Tone } from '../../styles/theme';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import IconTile from '../IconTile';
 import Text from '../Text';
 import Row from './Row';
@@ -31,6 +32,8 @@ export default function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Row gap="md" style={styles.row}>
       {icon && <IconTile icon={icon} tone={iconTone} />}
@@ -44,8 +47,9 @@ export default function RowContent({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isLargeText && <Text color="secondaryLabel">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text color="secondaryLabel" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -2,13 +2,16 @@ import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
+
+type ScreenBodyProps = ScrollViewProps & { hasFloatingButton?: boolean; ref?: Ref<ScrollView> };
 
 /** The scrolling part of a screen: a stack of cards inside the screen margins. */
 export default function ScreenBody({
+  hasFloatingButton = false,
   contentContainerStyle,
   ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+}: ScreenBodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -16,7 +19,7 @@ export default function ScreenBody({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
-        { paddingBottom: bottom + spacing.lg },
+        { paddingBottom: hasFloatingButton ? sizes.floatingButtonClearance : bottom + spacing.lg },
         contentContainerStyle,
       ]}
       {...props}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../styles/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../styles/theme';
 import BackButton from '../controls/BackButton';
 import Text from '../Text';
 import Row from './Row';
@@ -22,7 +22,7 @@ export default function ScreenHeader({
           role="heading"
           variant="headline"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.title}
         >
           {title}

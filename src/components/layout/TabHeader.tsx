@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../styles/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../styles/theme';
 import Text from '../Text';
 import Row from './Row';
 
@@ -11,7 +11,12 @@ type TabHeaderProps = { title: string; children?: ReactNode };
 export default function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
-      <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}

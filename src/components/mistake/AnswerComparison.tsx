@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Mistake } from '../../domain/mistake';
 import { spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import StoredPhoto from '../photo/StoredPhoto';
 import AnswerTile from './AnswerTile';
 
@@ -12,11 +13,13 @@ const MAX_SIDE_BY_SIDE_LENGTH = 40;
 
 /** The wrong answer beside the correct one, or above it when either is long. Null without both. */
 export default function AnswerComparison({ mistake }: { mistake: Mistake }): ReactElement | null {
+  const isLargeText = useIsLargeText();
   const { wrongAnswer, correctAnswer, answerImage } = mistake;
   const hasCorrectAnswer = correctAnswer !== '' || answerImage !== null;
   if (wrongAnswer === '' && !hasCorrectAnswer) return null;
 
   const isStacked =
+    isLargeText ||
     answerImage !== null ||
     Math.max(wrongAnswer.length, correctAnswer.length) > MAX_SIDE_BY_SIDE_LENGTH;
   return (

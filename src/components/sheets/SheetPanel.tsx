@@ -41,18 +41,17 @@ export default function SheetPanel({
 
   return (
     <View aria-hidden={!isVisible} style={[styles.overlay, !isVisible && styles.closing]}>
-      <Animated.View style={[styles.backdrop, backdropStyle]}>
+      <Animated.View style={[styles.backdrop, backdropStyle]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: top + spacing.xl }]}
+      >
         <Pressable
           role="button"
           aria-label="Dismiss"
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: top + spacing.xl }]}
-      >
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -63,7 +62,7 @@ export default function SheetPanel({
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
             </View>
@@ -93,7 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   panel: {
     flexShrink: 1,

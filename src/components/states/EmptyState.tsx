@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import Mascot from '../mascot/Mascot';
 import type { MascotMood } from '../mascot/MascotFace';
 import Text from '../Text';
@@ -26,10 +27,11 @@ export default function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.container}>
-      <View style={styles.bubble}>
+      <View style={[styles.bubble, isLargeText && styles.wide]}>
         <View style={styles.tail} />
         <Text variant="headline" align="center">
           {message}
@@ -37,7 +39,11 @@ export default function EmptyState({
       </View>
       <Mascot mood={mood} size={mascotSize} />
       {hint !== undefined && (
-        <Text color="secondaryLabel" align="center" style={styles.hint}>
+        <Text
+          color="secondaryLabel"
+          align="center"
+          style={[styles.hint, isLargeText && styles.wide]}
+        >
           {hint}
         </Text>
       )}
@@ -73,4 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
     transform: [{ rotate: '45deg' }],
   },
   hint: { maxWidth: 270 },
+  wide: { maxWidth: '100%' },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone, tones } from '../../styles/theme';
 import { useColors } from '../../styles/useColors';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import FormulaText from '../FormulaText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
@@ -26,6 +27,7 @@ export default function Notice({
   children,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
 
   return (
@@ -40,8 +42,9 @@ export default function Notice({
         <FormulaText variant="caption" color={foreground}>
           {message}
         </FormulaText>
+        {isLargeText && <Row>{children}</Row>}
       </View>
-      {children}
+      {!isLargeText && children}
     </Row>
   );
 }

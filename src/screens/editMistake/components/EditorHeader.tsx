@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import TextButton from '../../../components/controls/TextButton';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import Text from '../../../components/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/theme';
 
 type EditorHeaderProps = { title: string; progress?: string };
 
@@ -13,10 +14,21 @@ export default function EditorHeader({ title, progress }: EditorHeaderProps): Re
   return (
     <ScreenHeader
       title={title}
-      leading={<TextButton label="Cancel" onPress={navigation.goBack} />}
+      leading={
+        <TextButton
+          label="Cancel"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          onPress={navigation.goBack}
+        />
+      }
       trailing={
         progress !== undefined && (
-          <Text variant="caption" color="secondaryLabel" aria-live="polite">
+          <Text
+            variant="caption"
+            color="secondaryLabel"
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {progress}
           </Text>
         )

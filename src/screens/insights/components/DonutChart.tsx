@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import Text from '../../../components/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/theme';
 import { computeDonutArcs, type DonutSegment, sumSegments } from '../logic/donutArcs';
 
 const DIAMETER = 148;
@@ -30,10 +31,10 @@ export default function DonutChart({ segments }: { segments: DonutSegment[] }): 
           />
         ))}
       </Svg>
-      <Text variant="title" maxFontSizeMultiplier={1.3}>
+      <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {sumSegments(segments)}
       </Text>
-      <Text variant="caption" color="secondaryLabel" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="secondaryLabel" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         in total
       </Text>
     </View>

@@ -17,7 +17,7 @@ import QueryContent from '../../../components/states/QueryContent';
 import Text from '../../../components/Text';
 import { formatCount } from '../../../lib/format';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { durations, radii, spacing } from '../../../styles/theme';
+import { MAX_COMPACT_FONT_SCALE, durations, radii, spacing } from '../../../styles/theme';
 import { PANEL_HEIGHT_FRACTION } from '../logic/graphViewport';
 import type { GraphNode } from '../logic/nodeShape';
 
@@ -42,7 +42,12 @@ export default function NodePanel({
       <SurfaceContext value="card">
         <Row style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {label.text}
             </Text>
             <Row style={styles.totals}>

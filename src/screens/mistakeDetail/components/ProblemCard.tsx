@@ -14,7 +14,7 @@ import { ERROR_TYPE_NAMES, type Mistake } from '../../../domain/mistake';
 export default function ProblemCard({ mistake }: { mistake: Mistake }): ReactElement {
   return (
     <Card>
-      <Row>
+      <Row style={styles.wrapping}>
         <SubjectLine subject={mistake.subject} detail={ERROR_TYPE_NAMES[mistake.errorType]} />
         <DueBadge schedule={mistake.schedule} />
       </Row>
@@ -24,7 +24,7 @@ export default function ProblemCard({ mistake }: { mistake: Mistake }): ReactEle
       {mistake.image && <StoredPhoto image={mistake.image} label="Photo of the problem" />}
       <AnswerComparison mistake={mistake} />
       {mistake.tags.length > 0 && (
-        <Row style={styles.tags}>
+        <Row style={styles.wrapping}>
           {mistake.tags.map((tag) => (
             <Badge key={tag.id} label={tag.name} dotColor={tag.color} />
           ))}
@@ -34,4 +34,4 @@ export default function ProblemCard({ mistake }: { mistake: Mistake }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ wrapping: { flexWrap: 'wrap' } });

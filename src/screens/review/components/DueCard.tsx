@@ -9,6 +9,7 @@ import Text from '../../../components/Text';
 import type { CountedLabel } from '../../../database/labels/labelQueries';
 import { lightColors, radii, spacing } from '../../../styles/theme';
 import { ColorsOverrideContext } from '../../../styles/useColors';
+import { useIsLargeText } from '../../../styles/useIsLargeText';
 import { describeSubjectCounts, sumMistakeCounts } from '../logic/subjectCounts';
 import AccentGradient from './AccentGradient';
 
@@ -17,6 +18,7 @@ type DueCardProps = { dueSubjects: CountedLabel[]; selectedSubject: CountedLabel
 /** The hero card. Like the mascot, it has the same colors in both appearances. */
 export default function DueCard({ dueSubjects, selectedSubject }: DueCardProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const dueCount = selectedSubject?.mistakeCount ?? sumMistakeCounts(dueSubjects);
 
   return (
@@ -31,13 +33,15 @@ export default function DueCard({ dueSubjects, selectedSubject }: DueCardProps):
             <Text variant="headline" color="onAccent">
               due today
             </Text>
-            <Text color="onAccent">
+            <Text color="onAccent" numberOfLines={2}>
               {selectedSubject ? `in ${selectedSubject.name}` : describeSubjectCounts(dueSubjects)}
             </Text>
           </View>
-          <View style={styles.mascot}>
-            <Mascot size={96} />
-          </View>
+          {!isLargeText && (
+            <View style={styles.mascot}>
+              <Mascot size={96} />
+            </View>
+          )}
         </Row>
         <Button
           label="Start review"

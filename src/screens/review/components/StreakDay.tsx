@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import Text from '../../../components/Text';
 import type { LocalDate } from '../../../domain/dates';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { radii } from '../../../styles/theme';
+import { MAX_COMPACT_FONT_SCALE, radii } from '../../../styles/theme';
 
 type StreakDayProps = { date: LocalDate; isReviewed: boolean; isToday: boolean };
 
@@ -25,7 +25,7 @@ export default function StreakDay({ date, isReviewed, isToday }: StreakDayProps)
       <Text
         variant="control"
         color={isReviewed ? 'onAccent' : unreviewedColor}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {weekday.charAt(0)}
       </Text>
