@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MistakeSummary } from '../../domain/mistake';
 import { spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 import Touchable, { type TouchableProps } from '../controls/Touchable';
 import Card from '../layout/Card';
 import Row from '../layout/Row';
@@ -12,11 +13,12 @@ import DueBadge from './DueBadge';
 import SubjectLine from './SubjectLine';
 import Thumbnail from './Thumbnail';
 
-type MistakeRowProps = TouchableProps & { mistake: MistakeSummary };
+type MistakeRowProps = TouchableProps & { mistake: MistakeSummary; hidesPhoto?: boolean };
 
 /** Opens Mistake Detail when pressed. */
-function MistakeRow({ mistake, ...props }: MistakeRowProps): ReactElement {
+function MistakeRow({ mistake, hidesPhoto = false, ...props }: MistakeRowProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -24,9 +26,9 @@ function MistakeRow({ mistake, ...props }: MistakeRowProps): ReactElement {
       {...props}
     >
       <Card style={styles.card}>
-        <Thumbnail image={mistake.image} />
+        <Thumbnail image={mistake.image} isHidden={hidesPhoto} />
         <View style={styles.details}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? 3 : 1}>
             {mistake.title || 'Photo problem'}
           </Text>
           <Row style={styles.status}>

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,13 +11,16 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii } from '../../styles/theme';
 import Icon from '../Icon';
 
-export default function Thumbnail({ image }: { image: StoredImage | null }): ReactElement {
+type ThumbnailProps = { image: StoredImage | null; isHidden: boolean };
+
+export default function Thumbnail({ image, isHidden }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const { documentStore } = useServices();
+  const photoIcon = isHidden ? EyeOff : CloudDownload;
 
   return (
     <View aria-hidden style={styles.frame}>
-      {image?.size ? (
+      {image?.size && !isHidden ? (
         <Image
           source={documentStore.getUri(getImagePath(image.id, 'thumbnail'))}
           recyclingKey={image.id}
@@ -26,7 +30,7 @@ export default function Thumbnail({ image }: { image: StoredImage | null }): Rea
           style={styles.image}
         />
       ) : (
-        <Icon icon={image ? CloudDownload : Type} size={22} color="secondaryLabel" />
+        <Icon icon={image ? photoIcon : Type} size={22} color="secondaryLabel" />
       )}
     </View>
   );

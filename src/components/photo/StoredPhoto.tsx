@@ -25,6 +25,8 @@ export default function StoredPhoto({
     <Touchable
       aria-label={props.label}
       accessibilityHint="Opens the photo for zooming"
+      // Android would otherwise apply the pressed opacity to each mask, and show the answer under it.
+      needsOffscreenAlphaCompositing
       onPress={() => navigation.navigate('Photo', { image, masks: props.masks })}
     >
       <MaskedPhoto image={image} {...props} />

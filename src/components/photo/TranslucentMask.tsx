@@ -6,7 +6,7 @@ import Touchable, { type TouchableProps } from '../controls/Touchable';
 
 /** A mask that is being edited. The answer under it stays legible. */
 export default function TranslucentMask({ style, ...props }: TouchableProps): ReactElement {
-  return <Touchable hitSlop={spacing.md} style={[styles.mask, style]} {...props} />;
+  return <Touchable hitSlop={spacing.lg} style={[styles.mask, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

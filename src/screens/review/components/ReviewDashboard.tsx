@@ -8,6 +8,7 @@ import { useMistakePages } from '../../../app/notebook/useMistakePages';
 import ChipRow from '../../../components/controls/ChipRow';
 import ChoiceChips, { NO_FILTER_CHOICE } from '../../../components/controls/ChoiceChips';
 import MistakeList from '../../../components/mistake/MistakeList';
+import MistakeRow from '../../../components/mistake/MistakeRow';
 import QueryContent from '../../../components/states/QueryContent';
 import Text from '../../../components/Text';
 import type { ReviewOverview } from '../../../database/reviews/reviewOverview';
@@ -65,10 +66,16 @@ export default function ReviewDashboard({ overview }: { overview: ReviewOverview
     <MistakeList
       ref={listRef}
       pages={pages}
+      renderItem={renderQueueRow}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryContent query={pages}>{() => null}</QueryContent>}
     />
   );
+}
+
+/** A thumbnail has no masks, so it would show the answer just before the review. */
+function renderQueueRow({ item }: { item: MistakeSummary }): ReactElement {
+  return <MistakeRow mistake={item} hidesPhoto />;
 }
 
 const styles = StyleSheet.create({
