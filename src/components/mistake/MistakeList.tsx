@@ -23,9 +23,10 @@ export default function MistakeList({
   ...props
 }: MistakeListProps): ReactElement {
   async function handleEndReached(): Promise<void> {
+    if (!pages.hasNextPage) return;
     // Appending a page marks the earlier ones as fresh, so stale pages are read again first.
-    const { hasNextPage } = pages.isStale ? await pages.refetch({ cancelRefetch: false }) : pages;
-    if (hasNextPage) await pages.fetchNextPage({ cancelRefetch: false });
+    if (pages.isStale) await pages.refetch({ cancelRefetch: false });
+    await pages.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -60,6 +61,8 @@ function RowSeparator(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
+    // Lets an empty state fill the list.
+    flexGrow: 1,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: sizes.floatingButtonClearance,

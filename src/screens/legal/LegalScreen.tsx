@@ -16,7 +16,8 @@ export default function LegalScreen({ route }: ScreenProps<'Legal'>): ReactEleme
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScreenBody>
+      {/* It contains no control, so a keyboard has to focus it in order to scroll. */}
+      <ScreenBody tabIndex={0}>
         {sections.map(({ heading, text }) => (
           <Card key={heading} style={styles.section}>
             <Text role="heading" variant="headline">

@@ -37,7 +37,7 @@ export default function MistakesScreen(): ReactElement {
           isPopulated ? (
             <MistakeBrowser />
           ) : (
-            <ScreenBody>
+            <ScreenBody hasFloatingButton>
               <EmptyState
                 message="No mistakes yet — tap + to capture one."
                 hint="Snap a wrong answer. It comes back just before you would forget it."

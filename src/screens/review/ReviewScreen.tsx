@@ -32,7 +32,7 @@ export default function ReviewScreen(): ReactElement {
           overview.hasMistakes ? (
             <ReviewDashboard overview={overview} />
           ) : (
-            <ScreenBody>
+            <ScreenBody hasFloatingButton>
               <EmptyState
                 mood="idle"
                 message="Nothing due — your notebook is empty."

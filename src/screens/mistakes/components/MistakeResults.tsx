@@ -47,11 +47,7 @@ function MistakeResults({ filter, onClearFilter }: MistakeResultsProps): ReactEl
             pages={pages}
             renderItem={renderRow}
             ListEmptyComponent={
-              <EmptyState
-                message="No matches"
-                hint="Try fewer words, or another filter."
-                mascotSize={130}
-              >
+              <EmptyState message="No matches" mascotSize={120}>
                 <Button label="Show all mistakes" variant="secondary" onPress={onClearFilter} />
               </EmptyState>
             }

@@ -59,6 +59,6 @@ export default function ResultsHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.xs, paddingHorizontal: spacing.lg, zIndex: 1 },
+  header: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg },
   summary: { flex: 1 },
 });

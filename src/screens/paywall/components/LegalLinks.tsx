@@ -17,20 +17,22 @@ export default function LegalLinks({ note }: { note?: string }): ReactElement {
           {note}
         </Text>
       )}
-      <TextButton
-        label="Terms"
-        variant="caption"
-        onPress={() => navigation.navigate('Legal', { document: 'terms' })}
-      />
-      <TextButton
-        label="Privacy"
-        variant="caption"
-        onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
-      />
+      <Row gap="md">
+        <TextButton
+          label="Terms"
+          variant="caption"
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+        <TextButton
+          label="Privacy"
+          variant="caption"
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', justifyContent: 'center', marginVertical: -spacing.sm },
+  row: { flexWrap: 'wrap', justifyContent: 'center', rowGap: 0, marginVertical: -spacing.sm },
 });

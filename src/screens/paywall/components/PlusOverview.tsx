@@ -21,7 +21,7 @@ const FEATURES = [
 
 type PlusOverviewProps = {
   subtitle?: string;
-  /** A notice, shown above the features. */
+  /** Shown above the features. */
   children?: ReactNode;
 };
 

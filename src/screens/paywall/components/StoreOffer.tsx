@@ -1,17 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../app/core/servicesContext';
 import Button from '../../../components/controls/Button';
 import ScreenBody from '../../../components/layout/ScreenBody';
 import ScreenFooter from '../../../components/layout/ScreenFooter';
+import { useLayoutSize } from '../../../components/layout/useLayoutSize';
 import Notice from '../../../components/states/Notice';
 import type { Plan } from '../../../services/billing/billing';
+import { useIsLargeText } from '../../../styles/useIsLargeText';
 import LegalLinks from './LegalLinks';
 import PlanPicker from './PlanPicker';
 import PlusOverview from './PlusOverview';
 import PurchaseErrorNotice from './PurchaseErrorNotice';
+
+/** In less height, plans that follow the features would be out of view, so they come first. */
+const MIN_FULL_LAYOUT_HEIGHT = 680;
 
 type StoreOfferProps = {
   /** The store reports a subscription that the server has refused. */
@@ -34,12 +40,17 @@ export default function StoreOffer({
     isLoadingError,
     refetch,
   } = useQuery({ queryKey: ['offers'], queryFn: () => billing.getOffers() });
+  const [size, handleLayout] = useLayoutSize();
+  const isCompact = useIsLargeText() || (size !== null && size.height < MIN_FULL_LAYOUT_HEIGHT);
+  const plans = !isLoadingError && (
+    <PlanPicker offers={offers} selectedPlan={plan} onSelect={setPlan} />
+  );
 
   return (
-    <>
+    <View onLayout={handleLayout} style={styles.container}>
       <ScreenBody>
-        <PlusOverview />
-        {!isLoadingError && <PlanPicker offers={offers} selectedPlan={plan} onSelect={setPlan} />}
+        <PlusOverview>{isCompact && plans}</PlusOverview>
+        {!isCompact && plans}
       </ScreenBody>
       <ScreenFooter>
         {purchaseError && <PurchaseErrorNotice error={purchaseError} />}
@@ -69,6 +80,8 @@ export default function StoreOffer({
         )}
         <LegalLinks note="Renews until canceled." />
       </ScreenFooter>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });
