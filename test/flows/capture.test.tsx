@@ -124,7 +124,7 @@ describe('recognition', () => {
 
   test('the script chosen in Settings is used', async () => {
     await openTab('Settings');
-    await pressButton(/Recognition script/);
+    await pressButton(/Text recognition/);
     await selectChoice('Korean');
     await openTab('Mistakes');
 
@@ -143,7 +143,7 @@ test('the recognition script defaults from the device language', async () => {
 
   await openTab('Settings');
 
-  expect(await screen.findByRole('button', { name: /Recognition script/ })).toHaveTextContent(
+  expect(await screen.findByRole('button', { name: /Text recognition/ })).toHaveTextContent(
     /Chinese/,
   );
 });

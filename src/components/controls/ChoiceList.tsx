@@ -1,12 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import ColorDot from '../ColorDot';
-import Icon from '../Icon';
-import RowContent from '../layout/RowContent';
 import RowGroup from '../layout/RowGroup';
 import type { ChoiceProps } from './ChoiceChips';
-import Touchable from './Touchable';
+import RadioRow from './RadioRow';
 
 export default function ChoiceList<Id>({
   choices,
@@ -16,18 +13,13 @@ export default function ChoiceList<Id>({
   return (
     <RowGroup>
       {choices.map(({ id, name, color }) => (
-        <Touchable
+        <RadioRow
           key={String(id)}
-          role="radio"
-          aria-checked={id === selectedId}
-          onPress={() => onSelect(id)}
-        >
-          <RowContent
-            title={name}
-            leading={color !== undefined && <ColorDot color={color} />}
-            trailing={id === selectedId && <Icon icon={Check} color="accent" />}
-          />
-        </Touchable>
+          title={name}
+          leading={color !== undefined && <ColorDot color={color} />}
+          isSelected={id === selectedId}
+          onSelect={() => onSelect(id)}
+        />
       ))}
     </RowGroup>
   );

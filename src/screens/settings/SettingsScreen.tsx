@@ -26,12 +26,12 @@ export default function SettingsScreen(): ReactElement {
         <SubscriptionCard />
         <RowGroup>
           <ReminderRow />
-          <RecognitionScriptRow />
           <ListRow
             icon={Tags}
             title="Subjects & tags"
             onPress={() => navigation.navigate('Labels')}
           />
+          <RecognitionScriptRow />
         </RowGroup>
         <RowGroup>
           <LockRow />

@@ -22,9 +22,10 @@ export default function ReviewHistoryCard({
   const { data: logs = [] } = useDatabaseQuery(['reviewLogs', id], (reader) =>
     listReviewLogs(reader, id),
   );
+  const duePrefix = schedule.dueAt < today ? 'due since' : 'next on';
   const nextReview = schedule.isMarkedMastered
     ? 'out of the queue'
-    : `next on ${formatDate(schedule.dueAt, today)}`;
+    : `${duePrefix} ${formatDate(schedule.dueAt, today)}`;
 
   return (
     <Card>

@@ -17,9 +17,9 @@ export default function RecognitionScriptRow(): ReactElement {
 
   return (
     <>
-      <ListRow icon={ScanText} title="Recognition script" value={script} onPress={sheet.open} />
+      <ListRow icon={ScanText} title="Text recognition" value={script} onPress={sheet.open} />
       <ChoiceSheet
-        title="Recognition script"
+        title="Text recognition"
         message="Choose the writing on your papers. Each choice also reads Latin letters and digits."
         choices={CHOICES}
         selectedId={script}

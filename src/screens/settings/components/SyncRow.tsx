@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSubscriptionState } from '../../../app/subscription/useSubscriptionState';
 import { useSyncSetup } from '../../../app/sync/useSyncSetup';
@@ -16,10 +16,12 @@ import { describeSyncState, DESTINATION_NAMES } from '../../../components/sync/s
 import SyncTargetSheet from '../../../components/sync/SyncTargetSheet';
 import { useLastSyncLabel } from '../../../components/sync/useLastSyncLabel';
 import { formatCount } from '../../../lib/format';
-import { sizes } from '../../../styles/theme';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { sizes, spacing } from '../../../styles/theme';
 
 /** The row opens the Sync screen, and the switch beside it turns sync on or off. */
 export default function SyncRow(): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   const status = useSyncStatus();
   const setup = useSyncSetup();
@@ -40,6 +42,7 @@ export default function SyncRow(): ReactElement {
           onPress={() => navigation.navigate(canOpenDetails ? 'Sync' : 'Paywall')}
         />
       </View>
+      <View style={styles.divider} />
       <Touchable
         role="switch"
         aria-label="Sync"
@@ -79,7 +82,8 @@ function getAppearance(
   }
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   summary: { flex: 1 },
+  divider: { width: 1, height: 28, marginRight: spacing.xs, backgroundColor: colors.separator },
   toggle: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-});
+}));

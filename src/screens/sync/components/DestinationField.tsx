@@ -1,13 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../../app/core/servicesContext';
 import Field from '../../../components/controls/Field';
-import Touchable from '../../../components/controls/Touchable';
-import Icon from '../../../components/Icon';
-import RowContent from '../../../components/layout/RowContent';
+import RadioRow from '../../../components/controls/RadioRow';
 import RowGroup from '../../../components/layout/RowGroup';
 import { DESTINATION_NAMES } from '../../../components/sync/syncDescriptions';
 import type { SyncDestination } from '../../../domain/syncTarget';
@@ -32,18 +29,13 @@ export default function DestinationField({
     <Field label="Sync through">
       <RowGroup>
         {destinations.map((destination) => (
-          <Touchable
+          <RadioRow
             key={destination}
-            role="radio"
-            aria-checked={destination === selectedDestination}
-            onPress={() => onSelect(destination)}
-          >
-            <RowContent
-              {...DESTINATION_DETAILS[destination]}
-              title={DESTINATION_NAMES[destination].label}
-              trailing={destination === selectedDestination && <Icon icon={Check} color="accent" />}
-            />
-          </Touchable>
+            {...DESTINATION_DETAILS[destination]}
+            title={DESTINATION_NAMES[destination].label}
+            isSelected={destination === selectedDestination}
+            onSelect={() => onSelect(destination)}
+          />
         ))}
       </RowGroup>
     </Field>
