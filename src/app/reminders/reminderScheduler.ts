@@ -1,6 +1,5 @@
-import { Mutex } from 'async-mutex';
-
 import type { Database } from '../../database/database';
+import { createRunQueue } from '../../lib/runQueue';
 import type {
   Notifications,
   ScheduledNotification,
@@ -22,28 +21,21 @@ export function startReminderScheduler(
 ): () => void {
   const { appLifecycle, crashReporter } = services;
   const rebuildReminders = createRebuilder(database, services);
-  const mutex = new Mutex();
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function rebuildNow(): void {
-    clearTimeout(debounceTimer);
-    debounceTimer = undefined;
-    mutex.runExclusive(rebuildReminders).catch(crashReporter.reportError);
-  }
+  const queue = createRunQueue(() => rebuildReminders().catch(crashReporter.reportError));
 
   // Timers stop in the background, so a rebuild is delayed only while the app is active.
   const unsubscribeFromCommits = database.subscribeToCommits(() => {
-    clearTimeout(debounceTimer);
-    if (appLifecycle.getState() === 'active') debounceTimer = setTimeout(rebuildNow, DEBOUNCE_MS);
-    else rebuildNow();
+    if (appLifecycle.getState() === 'active') queue.scheduleRun(DEBOUNCE_MS);
+    else void queue.requestRun();
   });
   const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
-    if (state === 'active' || debounceTimer !== undefined) rebuildNow();
+    if (state === 'active') void queue.requestRun();
+    else queue.flushScheduledRun();
   });
-  rebuildNow();
+  void queue.requestRun();
 
   return () => {
-    clearTimeout(debounceTimer);
+    queue.cancelRuns();
     unsubscribeFromCommits();
     unsubscribeFromLifecycle();
   };
