@@ -4,29 +4,13 @@ import { expect, type Page, test } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
 import { openApp, pressButton, runDevAction, selectChoice } from './support/app';
+import { pickPhoto, saveDraft, saveTypedMistake } from './support/capture';
 import { printPdfPages } from './support/pdf';
 
-const TALL_PHOTO_PATH = 'test/photos/marked-page.jpg';
-
-async function saveMistake(page: Page, subjectName: string, problemText: string) {
-  await page.getByRole('textbox', { name: 'Problem', exact: true }).fill(problemText);
-  await selectChoice(page, subjectName);
-  await pressButton(page, 'Save');
-}
-
-async function typeMistake(page: Page, subjectName: string, problemText: string) {
-  await pressButton(page, 'Add a mistake');
-  await pressButton(page, /^Type it/);
-  await saveMistake(page, subjectName, problemText);
-}
-
-async function pickTallPhoto(page: Page) {
-  await pressButton(page, 'Add a mistake');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Photos/);
-  await (await fileChooser).setFiles(TALL_PHOTO_PATH);
+async function saveTallPhoto(page: Page) {
+  await pickPhoto(page, 'marked-page.jpg');
   await pressButton(page, 'Continue');
-  await saveMistake(page, 'Math', 'Label the diagram');
+  await saveDraft(page, 'Label the diagram');
 }
 
 /** Exports three mistakes, and prints the document that the preview passes to the print dialog. */
@@ -46,10 +30,10 @@ test.beforeEach(async ({ page }) => {
 test('the PDF of a subject with three mistakes has exactly those entries, as typed', async ({
   page,
 }) => {
-  await typeMistake(page, 'Math', 'Prove p<q and r>s & t');
-  await typeMistake(page, 'Physics', 'Prove F = ma');
-  await typeMistake(page, 'Math', 'Prove # 2*3*4 = 24');
-  await typeMistake(page, 'Math', 'Prove $\\frac{1}{$');
+  await saveTypedMistake(page, 'Prove p<q and r>s & t', 'Math');
+  await saveTypedMistake(page, 'Prove F = ma', 'Physics');
+  await saveTypedMistake(page, 'Prove # 2*3*4 = 24', 'Math');
+  await saveTypedMistake(page, 'Prove $\\frac{1}{$', 'Math');
   await pressButton(page, 'Export');
   await selectChoice(page, 'Subject');
   await selectChoice(page, 'Math');
@@ -74,7 +58,7 @@ for (const { layout, expectedImageCounts } of [
   test(`${layout} prints three tall photos with no split image and no blank page`, async ({
     page,
   }) => {
-    for (let index = 0; index < 3; index += 1) await pickTallPhoto(page);
+    for (let index = 0; index < 3; index += 1) await saveTallPhoto(page);
     await pressButton(page, 'Export');
     await selectChoice(page, new RegExp(`^${layout}`));
 
@@ -85,7 +69,7 @@ for (const { layout, expectedImageCounts } of [
 }
 
 test('Markdown with images downloads as a zip file', async ({ page }) => {
-  await pickTallPhoto(page);
+  await saveTallPhoto(page);
   await pressButton(page, 'Export');
   await selectChoice(page, 'Markdown');
   const download = page.waitForEvent('download');

@@ -1,23 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { completeSignIn, createUniqueEmail } from './support/account';
-import {
-  getVisibleText,
-  openApp,
-  openTab,
-  pressButton,
-  runDevAction,
-  selectChoice,
-} from './support/app';
-import { getProblemField } from './support/capture';
-
-async function saveTypedMistake(page: Page, problemText: string) {
-  await pressButton(page, 'Add a mistake');
-  await pressButton(page, /^Type it/);
-  await getProblemField(page).fill(problemText);
-  await selectChoice(page, 'Math');
-  await pressButton(page, 'Save');
-}
+import { getVisibleText, openApp, openTab, pressButton, runDevAction } from './support/app';
+import { saveTypedMistake } from './support/capture';
 
 async function openAppAndSignIn(page: Page, email: string) {
   await openApp(page);

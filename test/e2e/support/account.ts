@@ -22,14 +22,19 @@ export function listMailedCodes(email: string) {
     .map((mail) => mail.match(/^Subject: (\d{6})/m)![1]);
 }
 
-/** Completes the sign-in screens, which must be open, with the mailed code. */
-export async function completeSignIn(page: Page, email: string) {
+/** Submits the email screen, which must be open, and returns the mailed code. */
+export async function requestCode(page: Page, email: string) {
   const previousCodeCount = listMailedCodes(email).length;
   await page.getByLabel('Email').fill(email);
   await pressButton(page, 'Send code');
 
   await expect.poll(() => listMailedCodes(email)).toHaveLength(previousCodeCount + 1);
+  return listMailedCodes(email).at(-1)!;
+}
+
+/** Completes the sign-in screens, which must be open, with the mailed code. */
+export async function completeSignIn(page: Page, email: string) {
   const codeField = page.getByLabel('Six-digit code');
-  await codeField.fill(listMailedCodes(email).at(-1)!);
+  await codeField.fill(await requestCode(page, email));
   await expect(codeField).toBeHidden();
 }

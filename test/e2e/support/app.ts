@@ -17,6 +17,11 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
+export async function dismissSheet(page: Page) {
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 10 } });
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
 /** Finds text on the current screen; the screens under it stay in the document. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });

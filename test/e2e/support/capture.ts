@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './app';
+import { pressButton, selectChoice } from './app';
 import { createLaunchOptions } from './chromium';
 
 const HAVE_ENOUGH_DATA = 4;
@@ -27,11 +27,15 @@ export function createCameraOptions(fileName: string) {
   };
 }
 
-/** Goes from the list to the crop screen through the camera. */
-export async function takePhoto(page: Page) {
+export async function openCamera(page: Page) {
   await pressButton(page, 'Add a mistake');
   await pressButton(page, 'Camera');
   await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+}
+
+/** Goes from the list to the crop screen through the camera. */
+export async function takePhoto(page: Page) {
+  await openCamera(page);
   await pressButton(page, 'Take photo');
 }
 
@@ -45,6 +49,19 @@ export async function pickPhoto(page: Page, fileName: string) {
 
 export function getProblemField(page: Page) {
   return page.getByRole('textbox', { name: 'Problem' });
+}
+
+/** Fills in and saves the editor, which must be open. */
+export async function saveDraft(page: Page, problemText: string, subjectName = 'Math') {
+  await getProblemField(page).fill(problemText);
+  await selectChoice(page, subjectName);
+  await pressButton(page, 'Save');
+}
+
+export async function saveTypedMistake(page: Page, problemText: string, subjectName?: string) {
+  await pressButton(page, 'Add a mistake');
+  await pressButton(page, 'Type it');
+  await saveDraft(page, problemText, subjectName);
 }
 
 /** Ignores whitespace, which recognition does not reproduce exactly. */

@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import type { PlaywrightTestConfig } from '@playwright/test';
-
 const PREVIEW_PORT = 8091;
 const API_PORT = 8100;
 const API_URL = `http://127.0.0.1:${API_PORT}`;
@@ -38,7 +36,7 @@ const pythonServerOptions = {
   gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
 } as const;
 
-export const webServers: PlaywrightTestConfig['webServer'] = runningPreviewUrl
+export const webServers = runningPreviewUrl
   ? []
   : [
       {
