@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getMistake } from '../../src/database/mistakes/mistakeDetails';
 import { createTestDevice } from '../builders/device';
 import { insertMistake, insertRating, listTitles } from '../builders/mistakes';
-import { launchApp, pressButton, waitForTextRemoval } from '../helpers/app';
+import { advanceTimers, launchApp, pressButton, waitForTextRemoval } from '../helpers/app';
 import { swipeRowLeft } from '../helpers/swipe';
 
 let database;
@@ -30,14 +30,14 @@ test('a swipe removes the mistake from the list', async () => {
 test('a short swipe deletes nothing', async () => {
   await swipeRowLeft(firstId, 40);
 
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimers(1000);
   expect(await listTitles(database)).toEqual(['Problem B', 'Problem A']);
 });
 
 test('Undo restores the mistake with its tags and schedule', async () => {
   await swipeRowLeft(firstId);
   await waitForTextRemoval('Problem A');
-  await act(() => jest.advanceTimersByTimeAsync(4500));
+  await advanceTimers(4500);
 
   await pressButton('Undo');
 
@@ -52,14 +52,14 @@ test('Undo is no longer offered after 5 seconds', async () => {
   await swipeRowLeft(firstId);
   await screen.findByRole('button', { name: 'Undo' });
 
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTimers(5000);
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('two deletions a second apart can both be undone', async () => {
   await swipeRowLeft(firstId);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimers(1000);
   await swipeRowLeft(secondId);
   await waitFor(() => expect(screen.getAllByRole('button', { name: 'Undo' }).length).toBe(2));
 

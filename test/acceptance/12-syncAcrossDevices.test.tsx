@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertMistake } from '../builders/mistakes';
-import { pressButton } from '../helpers/app';
-import { advanceTimers, createSyncingDevice, editNotes, launchUntilIdle } from '../helpers/sync';
+import { advanceTimers, pressButton } from '../helpers/app';
+import { createSyncingDevice, editNotes, launchUntilIdle } from '../helpers/sync';
 
 async function switchToDevice(device) {
   screen.unmount();

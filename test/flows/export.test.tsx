@@ -5,6 +5,7 @@ import { insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice } from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
 import {
+  advanceTimers,
   launchApp,
   openTab,
   pressButton,
@@ -54,7 +55,7 @@ test('a subscription that lapses on the Export screen leads to the Paywall', asy
   const device = await openExport([{}], { isSignedIn: false });
   device.services.billing.setEntitlement(STORE_ENTITLEMENTS.lapsed);
   await suspendApp(device, { days: 1 });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTimers(0);
 
   await pressButton('Export 1 mistake');
 

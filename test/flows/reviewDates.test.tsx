@@ -1,10 +1,10 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../builders/device';
 import { insertMistake } from '../builders/mistakes';
 import { createFakeClock } from '../fakes/fakeClock';
-import { launchApp, openTab, suspendApp } from '../helpers/app';
+import { advanceTimers, launchApp, openTab, suspendApp } from '../helpers/app';
 
 declare function setTimeZone(timeZone: string): void;
 
@@ -45,7 +45,7 @@ test('the queue updates when the app stays open past midnight', async () => {
   const { services } = await launchAfterSaving('Europe/Berlin', '2026-03-09T23:59+01:00');
 
   services.clock.advanceTime({ minutes: 1 });
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTimers(5000);
 
   expect(await screen.findByRole('button', { name: /Solve 3x \+ 7 = 22/ })).toBeOnTheScreen();
 });

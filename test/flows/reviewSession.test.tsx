@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setMistakeDeleted } from '../../src/database/mistakes/mistakeWrites';
 import { listReviewLogs } from '../../src/database/reviews/reviewHistory';
 import { getSchedule, insertRating } from '../builders/mistakes';
-import { pressButton, suspendApp } from '../helpers/app';
+import { advanceTimers, pressButton, suspendApp } from '../helpers/app';
 import {
   answerCard,
   launchWithDueMistakes,
@@ -80,7 +80,7 @@ describe('a double tap', () => {
 
     await pressButton(/^Good/);
 
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
     expect(await listReviewLogs(device.database, device.ids[0])).toEqual([]);
   });
 });

@@ -3,9 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { insertMistake } from '../builders/mistakes';
 import { readAllText } from '../builders/syncDevices';
 import { completeSignIn, findPaywall } from '../helpers/account';
-import { pressButton, selectChoice, suspendApp } from '../helpers/app';
+import { advanceTimers, pressButton, selectChoice, suspendApp } from '../helpers/app';
 import {
-  advanceTimers,
   createSyncingDevice,
   findSyncSwitch,
   launchSettings,

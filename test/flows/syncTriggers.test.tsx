@@ -4,10 +4,9 @@ import { setMistakeDeleted } from '../../src/database/mistakes/mistakeWrites';
 import { insertMistake } from '../builders/mistakes';
 import { readAllText, selectValues } from '../builders/syncDevices';
 import { createFakeCloudStore } from '../fakes/fakeCloudStore';
-import { launchApp, pressButton, suspendApp } from '../helpers/app';
+import { advanceTimers, launchApp, pressButton, suspendApp } from '../helpers/app';
 import { setLifecycleState } from '../helpers/lock';
 import {
-  advanceTimers,
   createSyncingDevice,
   editNotes,
   launchSettings,

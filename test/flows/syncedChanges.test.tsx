@@ -8,13 +8,8 @@ import {
   syncInOrder,
   writeImageFiles,
 } from '../builders/syncDevices';
-import { enterText, pressButton, waitForTextRemoval } from '../helpers/app';
-import {
-  advanceTimers,
-  createSyncingDevice,
-  launchUntilIdle,
-  uploadRemoteMistake,
-} from '../helpers/sync';
+import { advanceTimers, enterText, pressButton, waitForTextRemoval } from '../helpers/app';
+import { createSyncingDevice, launchUntilIdle, uploadRemoteMistake } from '../helpers/sync';
 
 /** Types notes in the editor, then receives `remoteChanges` to the same mistake. */
 async function receiveEditWhileEditing(remoteChanges) {

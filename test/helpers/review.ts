@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/flashcard/GuardedFooter';
 import { createTestDevice } from '../builders/device';
 import { insertMistake, type MistakeSeed } from '../builders/mistakes';
-import { launchApp, openTab, pressButton } from './app';
+import { advanceTimers, launchApp, openTab, pressButton } from './app';
 
 /** Saves `seeds` on Sunday 2026-03-08 and launches the app on Monday, when they are first due. */
 export async function launchWithDueMistakes(seeds: MistakeSeed[]) {
@@ -24,7 +24,7 @@ export async function startReview() {
 /** Returns a button in the footer of a card or a summary, once that footer accepts touches. */
 export async function waitForFooterButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
   return button;
 }
 

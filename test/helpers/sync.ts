@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { enableSync } from '../../src/app/sync/syncSettings';
 import type { SyncDestination } from '../../src/domain/syncTarget';
@@ -9,6 +9,7 @@ import { createFakeCloudStore, type FakeCloudStore } from '../fakes/fakeCloudSto
 import { createFakeICloud, ICLOUD_ACCOUNT_ID } from '../fakes/fakeICloud';
 import { addSyncRoutes } from '../fakes/fakeSyncRoutes';
 import {
+  advanceTimers,
   enterText,
   launchApp,
   openTab,
@@ -46,10 +47,6 @@ export async function uploadRemoteMistake(cloudStore: FakeCloudStore, problemTex
   const mistakeId = await insertMistake(remoteDevice.database, { problemText });
   await syncInOrder(remoteDevice);
   return { remoteDevice, mistakeId };
-}
-
-export function advanceTimers(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Launches the app and lets every run that the launch triggers end. */
