@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getLatestWeakSummary } from '../../src/database/analyses/weakSummaries';
 import { updateSettings } from '../../src/database/settings';
 import { insertMistake, listTitles } from '../builders/mistakes';
 import { listStoredKinds } from '../builders/syncDevices';
 import { createFakeCloudStore } from '../fakes/fakeCloudStore';
-import { enterText, openTab, pressButton, waitForTextRemoval } from '../helpers/app';
+import { confirmAccountDeletion } from '../helpers/account';
+import { advanceTimers, enterText, openTab, pressButton, waitForTextRemoval } from '../helpers/app';
 import {
-  advanceTimers,
   createSyncingDevice,
   launchSettings,
   launchUntilIdle,
@@ -169,4 +170,29 @@ describe('with sync on', () => {
 
     expect(await listTitles(database)).toEqual(['Name the capital of Australia']);
   });
+});
+
+test('leaves no pending erasure after the synced account was deleted', async () => {
+  await launchSettings(await createDeviceWithMistake({ destination: 'server' }));
+  await pressButton(/^Account/);
+  await confirmAccountDeletion();
+
+  await confirmDeletion();
+
+  expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
+});
+
+test('discards a summary that arrives after the deletion', async () => {
+  const device = await createSyncingDevice({ destination: null });
+  await insertMistake(device.database, { tagNames: ['Midterm'] });
+  device.server.setDelay('POST /summary', 20_000);
+  await launchUntilIdle(device);
+  await openTab('Insights');
+  await pressButton('Generate summary');
+  await openTab('Settings');
+  await confirmDeletion();
+
+  await advanceTimers(20_000);
+
+  expect(await getLatestWeakSummary(device.database)).toBeNull();
 });

@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSummaryRequest } from '../../../app/ai/useSummaryRequest';
 import { useToday } from '../../../app/core/todayContext';
 import AiFailureNotice from '../../../components/ai/AiFailureNotice';
 import Button from '../../../components/controls/Button';
@@ -12,7 +13,6 @@ import Text from '../../../components/Text';
 import type { Insights } from '../../../database/insights/insights';
 import { toLocalDate } from '../../../domain/dates';
 import { formatDate } from '../../../lib/format';
-import { useSummaryRequest } from '../hooks/useSummaryRequest';
 
 export default function SummaryCard({ insights }: { insights: Insights }): ReactElement {
   const today = useToday();

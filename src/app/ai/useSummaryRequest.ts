@@ -1,10 +1,11 @@
-import { createSummary } from '../../../api/ai';
-import type { Schemas } from '../../../api/schemas';
-import { type AiRequest, useAiRequest } from '../../../app/ai/useAiRequest';
-import { useDatabase } from '../../../app/data/databaseContext';
-import { saveWeakSummary } from '../../../database/analyses/weakSummaries';
-import type { Insights } from '../../../database/insights/insights';
-import type { WeakPoint } from '../../../domain/weakness';
+import { createSummary } from '../../api/ai';
+import type { Schemas } from '../../api/schemas';
+import { saveWeakSummary } from '../../database/analyses/weakSummaries';
+import type { Insights } from '../../database/insights/insights';
+import { hasMistakes } from '../../database/mistakes/mistakeList';
+import type { WeakPoint } from '../../domain/weakness';
+import { useDatabase } from '../data/databaseContext';
+import { type AiRequest, useAiRequest } from './useAiRequest';
 
 type RequestPoint = Schemas['WeakPoint'];
 
@@ -19,9 +20,10 @@ export function useSummaryRequest({ weakestPoints, weakestTags }: Insights): AiR
     ];
     const { text } = await createSummary(apiClient, { weakPoints });
     const topPoints = weakPoints.map(({ name }) => name);
-    await database.runTransaction((transaction) =>
-      saveWeakSummary(transaction, { text, topPoints }),
-    );
+    await database.runTransaction(async (transaction) => {
+      // A response that arrives after "Delete all data" must not be stored.
+      if (await hasMistakes(transaction)) await saveWeakSummary(transaction, { text, topPoints });
+    });
   });
 }
 
