@@ -37,12 +37,12 @@ export function createServerStore(
 
   return {
     async list() {
-      const response = await sendRequest<Schemas['FileList']>({
+      const { status, headers, data } = await sendRequest<Schemas['FileList']>({
         url: FILES_URL,
         headers: { 'If-None-Match': listing.etag },
         validateStatus: (status) => status === 200 || status === 304,
       });
-      if (response.status === 200) listing = parseListing(response);
+      if (status === 200) listing = { etag: headers.etag, names: data.names };
       return listing.names;
     },
     async read(name) {
@@ -73,12 +73,6 @@ export function createServerStore(
       abortController = new AbortController();
     },
   };
-}
-
-function parseListing({ data, headers }: AxiosResponse<Schemas['FileList']>): Listing {
-  // A captive portal or a proxy can respond 200 with its own page.
-  if (!Array.isArray(data.names)) throw new CloudStoreError('unavailable');
-  return { etag: headers.etag, names: data.names };
 }
 
 function getFileUrl(name: string): string {

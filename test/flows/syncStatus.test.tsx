@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { insertMistake, listTitles } from '../builders/mistakes';
+import { setAccountSubscription } from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
-import { pressButton } from '../helpers/app';
-import {
-  advanceTimers,
-  createSyncingDevice,
-  launchSettings,
-  openSyncScreen,
-} from '../helpers/sync';
+import { advanceTimers, pressButton, suspendApp } from '../helpers/app';
+import { createSyncingDevice, launchSettings, openSyncScreen } from '../helpers/sync';
 
 test('the last sync time stays current', async () => {
   const device = await createSyncingDevice();
@@ -46,6 +42,17 @@ test('a revoked session asks for a sign-in', async () => {
   device.server.revokeSessions();
 
   await launchSettings(device);
+
+  expect(await screen.findByText('Sign in to keep syncing')).toBeOnTheScreen();
+});
+
+test('a revoked session asks for a sign-in when the account provided the entitlement', async () => {
+  const device = await createSyncingDevice({ destination: 'server', subscription: 'free' });
+  setAccountSubscription(device.server, 'active');
+  await launchSettings(device);
+
+  device.server.revokeSessions();
+  await suspendApp(device, { minutes: 1 });
 
   expect(await screen.findByText('Sign in to keep syncing')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -8,7 +7,7 @@ import { useServices } from '../core/servicesContext';
 import { useDatabase } from '../data/databaseContext';
 import { useDatabaseMutation } from '../data/useDatabaseMutation';
 import { useSettings } from '../data/useSettings';
-import { useSubscriptionState } from '../subscription/useSubscriptionState';
+import { useSubscriberAction } from '../subscription/useSubscriberAction';
 import { showToast } from '../toasts/toastStore';
 import { useSyncController } from './syncControllerContext';
 import { ICLOUD_SIGNED_OUT_MESSAGE } from './syncFailure';
@@ -27,10 +26,8 @@ export type SyncSetup = {
 };
 
 export function useSyncSetup(): SyncSetup {
-  const navigation = useNavigation();
   const { resetStatus } = useSyncController();
   const { syncTarget } = useSettings();
-  const isSubscribed = useSubscriptionState() === 'active';
   const requestTarget = useTargetRequest();
   const [unconfirmedTarget, setUnconfirmedTarget] = useState<SyncTarget | null>(null);
 
@@ -44,6 +41,7 @@ export function useSyncSetup(): SyncSetup {
       else enableTarget(target);
     },
   });
+  const startSync = useSubscriberAction(selectDestination);
 
   function enableTarget(target: SyncTarget): void {
     resetStatus();
@@ -51,10 +49,7 @@ export function useSyncSetup(): SyncSetup {
   }
 
   return {
-    startSync(destination) {
-      if (isSubscribed) selectDestination(destination);
-      else navigation.navigate('Paywall');
-    },
+    startSync,
     stopSync,
     requestedDestination,
     needsConfirmation: unconfirmedTarget !== null,

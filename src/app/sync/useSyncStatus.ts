@@ -19,12 +19,14 @@ export type SyncStatus = RunStatus & {
 
 export function useSyncStatus(): SyncStatus {
   const { iCloud } = useServices();
-  const { syncEnabled, syncTarget, lastSyncAt } = useSettings();
+  const { syncEnabled, syncTarget, lastSyncAt, account } = useSettings();
   const isSubscribed = useSubscriptionState() === 'active';
   const runStatus = useStore(useSyncController().statusStore);
 
   function getState({ failure, progress }: RunStatus): SyncState {
     if (!syncEnabled) return failure === 'iCloudSignedOut' ? failure : 'off';
+    // The entitlement can come from the account, so a signed-out device can appear to be lapsed.
+    if (syncTarget?.destination === 'server' && !account) return 'serverSignedOut';
     if (!isSubscribed) return 'lapsed';
     // A run with nothing to transfer reports no progress, so the state does not flicker.
     if (progress) return 'syncing';
