@@ -4,24 +4,38 @@ import { openExpoSqlConnection } from './expoSqlConnection';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-const statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+const statement = {
+  executeForRawResultAsync: jest.fn(),
+  finalizeAsync: jest.fn(async () => undefined),
+};
 
-beforeEach(() => {
-  openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
+let connection;
+beforeEach(async () => {
+  openDatabaseAsync.mockResolvedValue({
+    prepareAsync: async () => statement,
+    closeAsync: async () => undefined,
+  });
+  connection = await openExpoSqlConnection();
+});
+
+afterEach(() => connection.close());
+
+test('opens the file once for all callers', async () => {
+  await openExpoSqlConnection();
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
 });
 
 test('binds the parameters and returns rows as arrays', async () => {
   statement.executeForRawResultAsync.mockImplementation(async (parameters) => ({
     getAllAsync: async () => [parameters],
   }));
-  const connection = await openExpoSqlConnection();
 
   expect(await connection.executeStatement('select ?, ?', [1, 'a'])).toEqual([[1, 'a']]);
 });
 
 test('finalizes a statement that fails', async () => {
   statement.executeForRawResultAsync.mockRejectedValue(new Error('database or disk is full'));
-  const connection = await openExpoSqlConnection();
 
   await expect(connection.executeStatement('insert', [])).rejects.toThrow('disk is full');
 
@@ -29,6 +43,7 @@ test('finalizes a statement that fails', async () => {
 });
 
 test('rejects when the file cannot be opened', async () => {
+  await connection.close();
   openDatabaseAsync.mockRejectedValue(new Error('unable to open database file'));
 
   await expect(openExpoSqlConnection()).rejects.toThrow('unable to open database file');
