@@ -1,7 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as `YYYY-MM-DD`, with no time zone. Local dates sort as strings. */
 export type LocalDate = string;
@@ -11,12 +9,14 @@ export function toLocalDate(instant: Date | number): LocalDate {
 }
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  // `Date.parse` reads a date as midnight in UTC, where every day has the same length.
+  const instant = new Date(Date.parse(date) + dayCount * millisecondsInDay);
+  return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns a negative count when `end` is before `start`. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
+  return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
 export function listConsecutiveDates(start: LocalDate, dayCount: number): LocalDate[] {
