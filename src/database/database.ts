@@ -33,11 +33,18 @@ type DatabaseServices = {
   createId(): string;
 };
 
+/** Every commit is flushed. A negative `cache_size` is in KiB, and the default of 2 MB slows joins. */
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+`;
+
 /** Opens and migrates the database. On failure the file is left as it was. */
 export async function openDatabase(services: DatabaseServices): Promise<Database> {
   const connection = await services.openSqlConnection();
   try {
-    await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.executeScript(CONNECTION_SETTINGS);
     await applyMigrations(connection);
   } catch (error) {
     await connection.close();

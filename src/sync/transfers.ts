@@ -12,10 +12,10 @@ const BATCH_SIZES: Record<RecordKind, number> = {
   subject: 12,
   tag: 12,
   image: 4,
-  note: 12,
-  analysis: 12,
-  review: 30,
-  mistake: 6,
+  note: 30,
+  analysis: 20,
+  review: 60,
+  mistake: 12,
   summary: 12,
 };
 

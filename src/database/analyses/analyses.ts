@@ -1,8 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Analysis } from '../../domain/analysis';
 import { normalizeName } from '../../domain/text';
 import type { Reader, Transaction } from '../database';
+import { isOneOf } from '../listParameters';
+import { createPlaceholders, defineQuery } from '../preparedQueries';
 import { analyses, mistakeKnowledgePoints } from '../schema/analyses';
 import { createVersion, incrementVersion } from '../versions';
 import { deleteAnalysisRequest } from './analysisRequests';
@@ -12,12 +14,8 @@ export async function getAnalysis(reader: Reader, mistakeId: string): Promise<An
   return analysesByMistakeId.get(mistakeId) ?? null;
 }
 
-/** Returns the analyses that exist, keyed by mistake id. */
-export async function getAnalyses(
-  { orm }: Reader,
-  mistakeIds: string[],
-): Promise<Map<string, Analysis>> {
-  const rows = await orm
+const prepareAnalysisSelect = defineQuery((orm) =>
+  orm
     .select({
       id: analyses.id,
       cause: analyses.cause,
@@ -28,7 +26,15 @@ export async function getAnalyses(
       createdAt: analyses.createdAt,
     })
     .from(analyses)
-    .where(and(inArray(analyses.id, mistakeIds), eq(analyses.deleted, false)));
+    .where(and(isOneOf(analyses.id, sql.placeholder('mistakeIds')), eq(analyses.deleted, false))),
+);
+
+/** Returns the analyses that exist, keyed by mistake id. */
+export async function getAnalyses(
+  reader: Reader,
+  mistakeIds: string[],
+): Promise<Map<string, Analysis>> {
+  const rows = await prepareAnalysisSelect(reader).all({ mistakeIds });
   return new Map(rows.map(({ id, ...analysis }) => [id, analysis]));
 }
 
@@ -52,18 +58,28 @@ export async function saveAnalysis(
   await refreshKnowledgePoints(transaction, mistakeId);
 }
 
+const prepareLinkDelete = defineQuery((orm) =>
+  orm
+    .delete(mistakeKnowledgePoints)
+    .where(eq(mistakeKnowledgePoints.mistakeId, sql.placeholder('mistakeId'))),
+);
+
+const prepareLinkInsert = defineQuery((orm) =>
+  orm
+    .insert(mistakeKnowledgePoints)
+    .values(createPlaceholders(['mistakeId', 'name']))
+    .onConflictDoNothing(),
+);
+
 /** Recomputes the links between a mistake and the knowledge points of its analysis. */
 export async function refreshKnowledgePoints(
   transaction: Transaction,
   mistakeId: string,
 ): Promise<void> {
-  const { orm } = transaction;
-  await orm.delete(mistakeKnowledgePoints).where(eq(mistakeKnowledgePoints.mistakeId, mistakeId));
+  await prepareLinkDelete(transaction).run({ mistakeId });
 
   const analysis = await getAnalysis(transaction, mistakeId);
-  if (!analysis?.knowledgePoints.length) return;
-  await orm
-    .insert(mistakeKnowledgePoints)
-    .values(analysis.knowledgePoints.map((name) => ({ mistakeId, name })))
-    .onConflictDoNothing();
+  for (const name of analysis?.knowledgePoints ?? []) {
+    await prepareLinkInsert(transaction).run({ mistakeId, name });
+  }
 }

@@ -1,9 +1,11 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { type Label, UNSORTED_SUBJECT } from '../../domain/labels';
+import { UNSORTED_SUBJECT } from '../../domain/labels';
 import type { Mistake } from '../../domain/mistake';
 import type { Reader } from '../database';
+import { isOneOf } from '../listParameters';
+import { defineQuery } from '../preparedQueries';
 import { scheduleSelection } from '../reviews/schedules';
 import { tags } from '../schema/labels';
 import { images, mistakes, mistakeTags, notes } from '../schema/mistakes';
@@ -36,6 +38,31 @@ const detailSelection = {
   schedule: scheduleSelection,
 };
 
+const prepareDetailSelect = defineQuery((orm) =>
+  orm
+    .select(detailSelection)
+    .from(mistakes)
+    .innerJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
+    .leftJoin(canonicalSubjects, isSubjectOfMistake)
+    .leftJoin(notes, eq(notes.id, mistakes.id))
+    .leftJoin(images, eq(images.id, mistakes.imageId))
+    .leftJoin(answerImages, eq(answerImages.id, mistakes.answerImageId))
+    .where(isOneOf(mistakes.id, sql.placeholder('ids'))),
+);
+
+const prepareTagSelect = defineQuery((orm) =>
+  orm
+    .selectDistinct({
+      mistakeId: mistakeTags.mistakeId,
+      tag: { id: canonicalTags.id, name: canonicalTags.name, color: canonicalTags.color },
+    })
+    .from(mistakeTags)
+    .innerJoin(tags, eq(tags.id, mistakeTags.tagId))
+    .innerJoin(canonicalTags, eq(canonicalTags.id, tags.canonicalId))
+    .where(isOneOf(mistakeTags.mistakeId, sql.placeholder('ids')))
+    .orderBy(canonicalTags.searchText),
+);
+
 /** Returns null for a deleted or unknown mistake. */
 export async function getMistake(reader: Reader, id: string): Promise<Mistake | null> {
   const [mistake] = await getMistakes(reader, [id]);
@@ -44,16 +71,8 @@ export async function getMistake(reader: Reader, id: string): Promise<Mistake | 
 
 /** Returns the mistakes in the order of `ids`, without deleted or unknown ones. */
 export async function getMistakes(reader: Reader, ids: string[]): Promise<Mistake[]> {
-  const rows = await reader.orm
-    .select(detailSelection)
-    .from(mistakes)
-    .innerJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
-    .leftJoin(canonicalSubjects, isSubjectOfMistake)
-    .leftJoin(notes, eq(notes.id, mistakes.id))
-    .leftJoin(images, eq(images.id, mistakes.imageId))
-    .leftJoin(answerImages, eq(answerImages.id, mistakes.answerImageId))
-    .where(inArray(mistakes.id, ids));
-  const tagRows = await listTagsOfMistakes(reader, ids);
+  const rows = await prepareDetailSelect(reader).all({ ids });
+  const tagRows = await prepareTagSelect(reader).all({ ids });
 
   return rows
     .map(({ imageId, imageSize, answerImageId, answerImageSize, ...row }) => ({
@@ -65,20 +84,4 @@ export async function getMistakes(reader: Reader, ids: string[]): Promise<Mistak
       tags: tagRows.filter(({ mistakeId }) => mistakeId === row.id).map(({ tag }) => tag),
     }))
     .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
-}
-
-function listTagsOfMistakes(
-  { orm }: Reader,
-  mistakeIds: string[],
-): Promise<{ mistakeId: string; tag: Label }[]> {
-  return orm
-    .selectDistinct({
-      mistakeId: mistakeTags.mistakeId,
-      tag: { id: canonicalTags.id, name: canonicalTags.name, color: canonicalTags.color },
-    })
-    .from(mistakeTags)
-    .innerJoin(tags, eq(tags.id, mistakeTags.tagId))
-    .innerJoin(canonicalTags, eq(canonicalTags.id, tags.canonicalId))
-    .where(inArray(mistakeTags.mistakeId, mistakeIds))
-    .orderBy(canonicalTags.searchText);
 }

@@ -15,6 +15,7 @@ import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 import { UNSORTED_SUBJECT } from '../../domain/labels';
 import type { MistakeFilter } from '../../domain/mistake';
 import { splitSearchTerms } from '../../domain/search';
+import { isOneOf } from '../listParameters';
 import { isDueOn } from '../reviews/schedules';
 import { mistakeKnowledgePoints } from '../schema/analyses';
 import { subjects, tags } from '../schema/labels';
@@ -36,8 +37,17 @@ export function buildFilterCondition(filter: MistakeFilter): SQL | undefined {
   if (filter.status) conditions.push(eq(reviewSchedules.status, filter.status));
   if (filter.excludesMastered) conditions.push(ne(reviewSchedules.status, 'mastered'));
   if (filter.dueOn) conditions.push(isDueOn(filter.dueOn));
-  if (filter.ids) conditions.push(inArray(mistakes.id, filter.ids));
+  if (filter.ids) conditions.push(isOneOf(mistakes.id, filter.ids));
   return and(...conditions);
+}
+
+/** Such a filter is fastest when SQLite looks up its mistakes by id instead of scanning an index. */
+export function isLookupFilter({ ids, knowledgePoint }: MistakeFilter): boolean {
+  return Boolean(ids ?? knowledgePoint);
+}
+
+export function isScheduleFilter({ status, excludesMastered, dueOn }: MistakeFilter): boolean {
+  return Boolean(status || excludesMastered || dueOn);
 }
 
 function matchesTerm(term: string): SQL | undefined {
@@ -46,8 +56,9 @@ function matchesTerm(term: string): SQL | undefined {
 
 /** Unlike FTS5, LIKE finds parts of words, such as `2x` and `方程`. */
 function containsText(column: Column, text: string): SQL {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`${column} like ${pattern} escape '\\'`;
+  const escapedText = text.replace(/[\\%_]/g, '\\$&');
+  // SQLite compiles a statement again on every run if a whole pattern is a parameter.
+  return sql`${column} like '%' || ${escapedText} || '%' escape '\\'`;
 }
 
 function hasSubject(canonicalId: string): SQL {
@@ -58,14 +69,10 @@ function hasSubject(canonicalId: string): SQL {
 }
 
 function hasTag(tagCondition: SQL): SQL {
-  const tagIds = subquery.select({ id: tags.id }).from(tags).where(tagCondition);
-  return inArray(
-    mistakes.id,
-    subquery
-      .select({ id: mistakeTags.mistakeId })
-      .from(mistakeTags)
-      .where(inArray(mistakeTags.tagId, tagIds)),
-  );
+  return sql`${mistakes.id} in (
+    select ${mistakeTags.mistakeId} from ${mistakeTags}
+    where ${mistakeTags.tagId} in (select ${tags.id} from ${tags} where ${tagCondition})
+  )`;
 }
 
 function hasKnowledgePoint(name: string): SQL {

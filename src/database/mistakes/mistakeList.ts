@@ -1,20 +1,17 @@
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { UNSORTED_SUBJECT } from '../../domain/labels';
 import type { MistakeFilter, MistakeSort, MistakeSummary } from '../../domain/mistake';
 import type { Reader } from '../database';
 import type { CountedLabel } from '../labels/labelQueries';
-import { tags } from '../schema/labels';
-import { images, mistakes, mistakeTags } from '../schema/mistakes';
+import { subjects } from '../schema/labels';
+import { mistakes } from '../schema/mistakes';
 import { reviewSchedules } from '../schema/reviews';
-import { buildFilterCondition } from './mistakeFilter';
-import {
-  canonicalSubjects,
-  isSubjectOfMistake,
-  subjectSelection,
-  toStoredImage,
-} from './mistakeJoins';
+import { addSearchCandidates } from '../search/searchCandidates';
+import { buildFilterCondition, isLookupFilter, isScheduleFilter } from './mistakeFilter';
+import { canonicalSubjects, subjectSelection } from './mistakeJoins';
+import { type SummaryRow, summarySelect, toMistakeSummary } from './mistakeSummaries';
 
 export const MISTAKE_PAGE_SIZE = 50;
 
@@ -48,47 +45,24 @@ const ORDERINGS: Record<MistakeSort, Ordering> = {
   },
 };
 
-const summarySelection = {
-  id: mistakes.id,
-  createdAt: mistakes.createdAt,
-  title: mistakes.title,
-  imageId: mistakes.imageId,
-  imageSize: { width: images.width, height: images.height },
-  subject: subjectSelection,
-  firstTagName: sql<string | null>`(
-    select ${tags.name} from ${mistakeTags} join ${tags} on ${tags.id} = ${mistakeTags.tagId}
-    where ${mistakeTags.mistakeId} = ${mistakes.id} and not ${tags.deleted}
-    order by ${tags.searchText}, ${tags.id} limit 1
-  )`,
-  schedule: {
-    dueAt: reviewSchedules.dueAt,
-    status: reviewSchedules.status,
-    isMarkedMastered: reviewSchedules.isMarkedMastered,
-  },
-};
-
 export async function listMistakes(
-  { orm }: Reader,
-  { filter, sort, after, limit = MISTAKE_PAGE_SIZE }: MistakePageRequest,
+  reader: Reader,
+  { sort, after, limit = MISTAKE_PAGE_SIZE, ...request }: MistakePageRequest,
 ): Promise<MistakeSummary[]> {
-  const ordering = ORDERINGS[sort];
-  const rows = await orm
-    .select(summarySelection)
-    .from(mistakes)
-    .innerJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
-    .leftJoin(canonicalSubjects, isSubjectOfMistake)
-    .leftJoin(images, eq(images.id, mistakes.imageId))
-    .where(
-      and(ordering.indexCondition, after && ordering.isAfter(after), buildFilterCondition(filter)),
-    )
-    .orderBy(...ordering.columns)
-    .limit(limit);
+  const filter = await addSearchCandidates(reader, request.filter);
+  if (filter.ids?.length === 0) return [];
 
-  return rows.map(({ imageId, imageSize, ...row }) => ({
-    ...row,
-    subject: row.subject ?? UNSORTED_SUBJECT,
-    image: toStoredImage(imageId, imageSize),
-  }));
+  const ordering = ORDERINGS[sort];
+  const condition = and(
+    isLookupFilter(filter) ? undefined : ordering.indexCondition,
+    after && ordering.isAfter(after),
+    buildFilterCondition(filter),
+  );
+  const rows = await reader.orm.values<SummaryRow>(sql`
+    ${summarySelect} where ${condition ?? sql`true`}
+    order by ${sql.join(ordering.columns, sql`, `)} limit ${limit}
+  `);
+  return rows.map(toMistakeSummary);
 }
 
 export async function hasMistakes(reader: Reader, filter: MistakeFilter = {}): Promise<boolean> {
@@ -96,14 +70,8 @@ export async function hasMistakes(reader: Reader, filter: MistakeFilter = {}): P
   return rows.length > 0;
 }
 
-export async function countMistakes({ orm }: Reader, filter: MistakeFilter): Promise<number> {
-  const [row] = await orm
-    .select({ mistakeCount: count() })
-    .from(mistakes)
-    // SQLite omits a left join that the filter does not use.
-    .leftJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
-    .where(and(eq(mistakes.deleted, false), buildFilterCondition(filter)));
-  return row?.mistakeCount ?? 0;
+export async function countMistakes(reader: Reader, filter: MistakeFilter): Promise<number> {
+  return reader.orm.$count(buildCountSource(await addSearchCandidates(reader, filter)));
 }
 
 /** Returns the subjects that have a matching mistake, largest count first. */
@@ -111,16 +79,34 @@ export async function countMistakesBySubject(
   { orm }: Reader,
   filter: MistakeFilter,
 ): Promise<CountedLabel[]> {
+  // Counting first resolves each subject once instead of once per mistake.
+  const counts = sql`(
+    select ${mistakes.subjectId}, count(*) as mistakeCount
+    from ${buildCountSource(filter)} group by ${mistakes.subjectId}
+  ) as counts`;
+  const totalCount = sql<number>`sum(counts.mistakeCount)`;
   const rows = await orm
-    .select({ subject: subjectSelection, mistakeCount: count() })
-    .from(mistakes)
-    .innerJoin(reviewSchedules, eq(reviewSchedules.mistakeId, mistakes.id))
-    .leftJoin(canonicalSubjects, isSubjectOfMistake)
-    .where(buildFilterCondition(filter))
+    .select({ subject: subjectSelection, mistakeCount: totalCount })
+    .from(counts)
+    .leftJoin(subjects, eq(subjects.id, sql`counts.subjectId`))
+    .leftJoin(canonicalSubjects, eq(canonicalSubjects.id, subjects.canonicalId))
     .groupBy(canonicalSubjects.id)
-    .orderBy(desc(count()), canonicalSubjects.searchText);
+    .orderBy(desc(totalCount), canonicalSubjects.searchText);
   return rows.map(({ subject, mistakeCount }) => ({
     ...(subject ?? UNSORTED_SUBJECT),
     mistakeCount,
   }));
+}
+
+/** Returns the tables and the `where` clause of a count. Without a join, one index covers it. */
+function buildCountSource(filter: MistakeFilter): SQL {
+  const condition = buildFilterCondition(filter);
+  if (!isScheduleFilter(filter) && !isLookupFilter(filter)) {
+    return sql`${mistakes} where ${and(eq(mistakes.deleted, false), condition)}`;
+  }
+  // A deleted mistake has no schedule.
+  return sql`
+    ${mistakes} join ${reviewSchedules} on ${reviewSchedules.mistakeId} = ${mistakes.id}
+    where ${condition}
+  `;
 }

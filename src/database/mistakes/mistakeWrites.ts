@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { StoredImage } from '../../domain/images';
 import type { MistakeInput } from '../../domain/mistake';
 import type { Transaction } from '../database';
 import { findOrCreateLabel } from '../labels/labelWrites';
+import { bindList } from '../listParameters';
+import { defineQuery } from '../preparedQueries';
 import { refreshSchedule } from '../reviews/schedules';
 import { images, mistakes, mistakeTags, notes } from '../schema/mistakes';
 import { refreshSearchIndex } from '../search/searchIndex';
@@ -69,17 +71,24 @@ export async function refreshMistake(transaction: Transaction, id: string): Prom
   await refreshSchedule(transaction, id);
 }
 
+const prepareTagDelete = defineQuery((orm) =>
+  orm.delete(mistakeTags).where(eq(mistakeTags.mistakeId, sql.placeholder('mistakeId'))),
+);
+
+const prepareTagInsert = defineQuery((orm) => {
+  const tagIds = bindList(sql.placeholder('tagIds'));
+  return orm
+    .insert(mistakeTags)
+    .select(sql`select distinct ${sql.placeholder('mistakeId')}, value from ${tagIds}`);
+});
+
 export async function replaceMistakeTags(
-  { orm }: Transaction,
+  transaction: Transaction,
   mistakeId: string,
   tagIds: string[],
 ): Promise<void> {
-  await orm.delete(mistakeTags).where(eq(mistakeTags.mistakeId, mistakeId));
-  if (tagIds.length === 0) return;
-  await orm
-    .insert(mistakeTags)
-    .values(tagIds.map((tagId) => ({ mistakeId, tagId })))
-    .onConflictDoNothing();
+  await prepareTagDelete(transaction).run({ mistakeId });
+  if (tagIds.length > 0) await prepareTagInsert(transaction).run({ mistakeId, tagIds });
 }
 
 async function updateRecord(

@@ -1,16 +1,16 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '../../domain/dates';
 import type { ReviewEvent } from '../../domain/reviewEvents';
 import { RATINGS } from '../../domain/scheduling';
 import type { Reader } from '../database';
+import { defineQuery } from '../preparedQueries';
 import { reviewLogs } from '../schema/reviews';
 
 export type ReviewLog = ReviewEvent & { id: string; intervalAfter: number };
 
-/** Lists a mistake's events in the order in which they apply, oldest first. */
-export function listReviewLogs({ orm }: Reader, mistakeId: string): Promise<ReviewLog[]> {
-  return orm
+const prepareLogSelect = defineQuery((orm) =>
+  orm
     .select({
       id: reviewLogs.id,
       type: reviewLogs.type,
@@ -18,8 +18,15 @@ export function listReviewLogs({ orm }: Reader, mistakeId: string): Promise<Revi
       intervalAfter: reviewLogs.intervalAfter,
     })
     .from(reviewLogs)
-    .where(and(eq(reviewLogs.mistakeId, mistakeId), eq(reviewLogs.deleted, false)))
-    .orderBy(reviewLogs.reviewedAt, reviewLogs.id);
+    .where(
+      and(eq(reviewLogs.mistakeId, sql.placeholder('mistakeId')), eq(reviewLogs.deleted, false)),
+    )
+    .orderBy(reviewLogs.reviewedAt, reviewLogs.id),
+);
+
+/** Lists a mistake's events in the order in which they apply, oldest first. */
+export function listReviewLogs(reader: Reader, mistakeId: string): Promise<ReviewLog[]> {
+  return prepareLogSelect(reader).all({ mistakeId });
 }
 
 /** Lists the dates that have at least one rating, oldest first. */

@@ -1,10 +1,11 @@
-import { count, eq, min } from 'drizzle-orm';
+import { count, eq, min, sql } from 'drizzle-orm';
 
 import { addCalendarDays, listConsecutiveDates, type LocalDate } from '../../domain/dates';
-import type { Mistake, MistakeFilter } from '../../domain/mistake';
+import type { Mistake } from '../../domain/mistake';
 import type { Reader } from '../database';
 import { getMistake } from '../mistakes/mistakeDetails';
-import { countMistakes, listMistakes } from '../mistakes/mistakeList';
+import { countMistakes, hasMistakes, listMistakes } from '../mistakes/mistakeList';
+import { defineQuery } from '../preparedQueries';
 import { reviewSchedules } from '../schema/reviews';
 import { isDueOn } from './schedules';
 
@@ -14,11 +15,27 @@ export type QueueHead = { mistake: Mistake | null; dueCount: number };
 
 export type DailyDueCount = { date: LocalDate; dueCount: number };
 
+// Without a subject, the queue's index alone answers these two queries.
+const prepareDueCountSelect = defineQuery((orm) =>
+  orm
+    .select({ dueCount: count() })
+    .from(reviewSchedules)
+    .where(isDueOn(sql.placeholder('dueOn'))),
+);
+
+const prepareEarliestDueSelect = defineQuery((orm) =>
+  orm
+    .select({ id: reviewSchedules.mistakeId })
+    .from(reviewSchedules)
+    .where(isDueOn(sql.placeholder('dueOn')))
+    .orderBy(reviewSchedules.dueAt, reviewSchedules.mistakeId)
+    .limit(1),
+);
+
 export async function countDueMistakes(reader: Reader, scope: QueueScope): Promise<number> {
-  // Without a subject, the queue's index alone gives the count.
-  return scope.subjectId
-    ? countMistakes(reader, scope)
-    : reader.orm.$count(reviewSchedules, isDueOn(scope.dueOn));
+  if (scope.subjectId) return countMistakes(reader, scope);
+  const row = await prepareDueCountSelect(reader).get(scope);
+  return row?.dueCount ?? 0;
 }
 
 /**
@@ -30,18 +47,20 @@ export async function getQueueHead(
   scope: QueueScope,
   preferredId?: string,
 ): Promise<QueueHead> {
-  const preferredMistake = preferredId
-    ? await findEarliestDue(reader, { ...scope, ids: [preferredId] })
-    : null;
+  const isPreferredDue =
+    preferredId && (await hasMistakes(reader, { ...scope, ids: [preferredId] }));
+  const id = isPreferredDue ? preferredId : await findEarliestDueId(reader, scope);
   return {
-    mistake: preferredMistake ?? (await findEarliestDue(reader, scope)),
+    mistake: id ? await getMistake(reader, id) : null,
     dueCount: await countDueMistakes(reader, scope),
   };
 }
 
-async function findEarliestDue(reader: Reader, filter: MistakeFilter): Promise<Mistake | null> {
-  const [first] = await listMistakes(reader, { filter, sort: 'nextReview', limit: 1 });
-  return first ? getMistake(reader, first.id) : null;
+async function findEarliestDueId(reader: Reader, scope: QueueScope): Promise<string | undefined> {
+  const [first] = scope.subjectId
+    ? await listMistakes(reader, { filter: scope, sort: 'nextReview', limit: 1 })
+    : await prepareEarliestDueSelect(reader).all(scope);
+  return first?.id;
 }
 
 /** Returns null when no mistake is scheduled. */

@@ -8,6 +8,7 @@ import {
 } from '../../domain/reviewEvents';
 import type { Rating } from '../../domain/scheduling';
 import type { Transaction } from '../database';
+import { createPlaceholders, defineQuery } from '../preparedQueries';
 import { reviewLogs, reviewSchedules } from '../schema/reviews';
 import { createVersion, incrementVersion } from '../versions';
 import { refreshSchedule, saveSchedule, scheduleSelection } from './schedules';
@@ -60,13 +61,31 @@ export async function setMistakeMastered(
     await appendEvent(transaction, mistakeId, state, isMastered ? 'markMastered' : 'unmaster');
 }
 
-function getReviewState({ orm }: Transaction, mistakeId: string): Promise<ReviewState | undefined> {
-  return orm
+const prepareStateSelect = defineQuery((orm) =>
+  orm
     .select(scheduleSelection)
     .from(reviewSchedules)
-    .where(eq(reviewSchedules.mistakeId, mistakeId))
-    .get();
+    .where(eq(reviewSchedules.mistakeId, sql.placeholder('mistakeId'))),
+);
+
+function getReviewState(
+  transaction: Transaction,
+  mistakeId: string,
+): Promise<ReviewState | undefined> {
+  return prepareStateSelect(transaction).get({ mistakeId });
 }
+
+const prepareLogInsert = defineQuery((orm) =>
+  orm.insert(reviewLogs).values({
+    ...createPlaceholders(['id', 'updatedAt', 'writeId']),
+    ...createPlaceholders(['mistakeId', 'type', 'reviewedOn', 'intervalAfter']),
+    // The event must sort last even when the clock is behind, or a replay would disagree.
+    reviewedAt: sql`(
+      select max(${sql.placeholder('now')}, coalesce(max(${reviewLogs.reviewedAt}) + 1, 0))
+      from ${reviewLogs} where ${reviewLogs.mistakeId} = ${sql.placeholder('mistakeId')}
+    )`,
+  }),
+);
 
 async function appendEvent(
   transaction: Transaction,
@@ -78,15 +97,11 @@ async function appendEvent(
   const nextState = applyReviewEvent(state, event);
   const logId = transaction.createId();
 
-  await transaction.orm.insert(reviewLogs).values({
+  await prepareLogInsert(transaction).run({
     ...event,
     id: logId,
     mistakeId,
-    // The event must sort last even when the clock is behind, or a replay would disagree.
-    reviewedAt: sql`(
-      select max(${transaction.now}, coalesce(max(${reviewLogs.reviewedAt}) + 1, 0))
-      from ${reviewLogs} where ${reviewLogs.mistakeId} = ${mistakeId}
-    )`,
+    now: transaction.now,
     intervalAfter: nextState.intervalDays,
     ...createVersion(transaction),
   });

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, lte, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '../../domain/dates';
 import {
@@ -8,6 +8,7 @@ import {
   type ReviewState,
 } from '../../domain/reviewEvents';
 import type { Transaction } from '../database';
+import { createPlaceholders, createUpsertAssignments, defineQuery } from '../preparedQueries';
 import { mistakes } from '../schema/mistakes';
 import { reviewLogs, reviewSchedules } from '../schema/reviews';
 import { listReviewLogs } from './reviewHistory';
@@ -16,29 +17,41 @@ const { mistakeId: _mistakeId, ...scheduleSelection } = getTableColumns(reviewSc
 export { scheduleSelection };
 
 /** Matches the schedules in the review queue of `date`. */
-export function isDueOn(date: LocalDate): SQL | undefined {
+export function isDueOn(date: LocalDate | Placeholder): SQL | undefined {
   return and(eq(reviewSchedules.isMarkedMastered, false), lte(reviewSchedules.dueAt, date));
 }
 
+const prepareScheduleUpsert = defineQuery((orm) => {
+  const fields = Object.keys(scheduleSelection) as (keyof typeof scheduleSelection)[];
+  return orm
+    .insert(reviewSchedules)
+    .values(createPlaceholders(['mistakeId', ...fields]))
+    .onConflictDoUpdate({
+      target: reviewSchedules.mistakeId,
+      set: createUpsertAssignments(fields),
+    });
+});
+
 export async function saveSchedule(
-  { orm }: Transaction,
+  transaction: Transaction,
   mistakeId: string,
   state: ReviewState,
 ): Promise<void> {
-  const columns = { ...state, status: getMistakeStatus(state) };
-  await orm
-    .insert(reviewSchedules)
-    .values({ ...columns, mistakeId })
-    .onConflictDoUpdate({ target: reviewSchedules.mistakeId, set: columns });
+  const status = getMistakeStatus(state);
+  await prepareScheduleUpsert(transaction).run({ ...state, mistakeId, status });
 }
+
+const prepareMistakeSelect = defineQuery((orm) =>
+  orm
+    .select({ createdOn: mistakes.createdOn, deleted: mistakes.deleted })
+    .from(mistakes)
+    .where(eq(mistakes.id, sql.placeholder('mistakeId'))),
+);
 
 /** Rebuilds a schedule by replaying its review log, or removes it when the mistake is deleted. */
 export async function refreshSchedule(transaction: Transaction, mistakeId: string): Promise<void> {
   const { orm } = transaction;
-  const [mistake] = await orm
-    .select({ createdOn: mistakes.createdOn, deleted: mistakes.deleted })
-    .from(mistakes)
-    .where(eq(mistakes.id, mistakeId));
+  const mistake = await prepareMistakeSelect(transaction).get({ mistakeId });
   if (!mistake || mistake.deleted) {
     await orm.delete(reviewSchedules).where(eq(reviewSchedules.mistakeId, mistakeId));
     return;

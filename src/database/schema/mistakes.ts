@@ -65,7 +65,14 @@ export const images = sqliteTable(
   (table) => [index('images_mistake').on(table.mistakeId)],
 );
 
-/** The vocabulary for typo correction. Derived by `refreshSearchIndex`. */
+/** The inverted index of `mistakes.searchText`. Derived by `refreshSearchIndex`. */
+export const mistakeWords = sqliteTable(
+  'mistake_words',
+  { word: text().notNull(), mistakeId: text().notNull() },
+  (table) => [primaryKey({ columns: [table.word, table.mistakeId] })],
+);
+
+/** The distinct words of `mistakeWords`, which a search and its typo correction scan. */
 export const searchWords = sqliteTable('search_words', {
   word: text().primaryKey(),
   mistakeCount: integer().notNull(),

@@ -1,14 +1,17 @@
-import { and, between, desc, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, gte, lt, lte, sql } from 'drizzle-orm';
 import Fuse from 'fuse.js';
 
 import { extractCorrectableWords, splitSearchTerms } from '../../domain/search';
 import type { Reader } from '../database';
 import { hasMistakes } from '../mistakes/mistakeList';
+import { defineQuery } from '../preparedQueries';
 import { tags } from '../schema/labels';
 import { searchWords } from '../schema/mistakes';
 
 /** fuse.js takes seconds over a whole notebook, so it only ranks this many likely words. */
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 12;
+/** A word is likely when it contains many of the term's first letter pairs. */
+const COMPARED_PAIR_COUNT = 10;
 const MAX_LENGTH_DIFFERENCE = 2;
 const MAX_ERROR_RATIO = 0.34;
 
@@ -29,30 +32,38 @@ async function correctTerm(reader: Reader, term: string): Promise<string> {
   return closest.item;
 }
 
-/** Lists words with the initial and about the length of `term`: those of tags, then frequent ones. */
-async function listCandidateWords({ orm }: Reader, term: string): Promise<string[]> {
-  const initial = term.charAt(0);
-  const tagRows = await orm.select({ text: tags.searchText }).from(tags);
-  const tagWords = [...extractCorrectableWords(tagRows.map(({ text }) => text).join(' '))].filter(
-    (word) =>
-      word.startsWith(initial) && Math.abs(word.length - term.length) <= MAX_LENGTH_DIFFERENCE,
-  );
+const prepareTagSelect = defineQuery((orm) =>
+  orm.select({ text: sql<string | null>`group_concat(${tags.searchText}, ' ')` }).from(tags),
+);
 
-  const wordRows = await orm
-    .select({ word: searchWords.word })
+const prepareWordSelect = defineQuery((orm) => {
+  const term = sql.placeholder('term');
+  const pairMatches = Array.from(
+    { length: COMPARED_PAIR_COUNT },
+    (_, index) => sql`(instr(${searchWords.word}, substr(${term}, ${index + 1}, 2)) > 0)`,
+  );
+  return orm
+    .select()
     .from(searchWords)
     .where(
       and(
-        gte(searchWords.word, initial),
-        lt(searchWords.word, String.fromCharCode(term.charCodeAt(0) + 1)),
-        between(
-          sql`length(${searchWords.word})`,
-          term.length - MAX_LENGTH_DIFFERENCE,
-          term.length + MAX_LENGTH_DIFFERENCE,
-        ),
+        gte(searchWords.word, sql`substr(${term}, 1, 1)`),
+        lt(searchWords.word, sql`char(unicode(${term}) + 1)`),
+        lte(sql`abs(length(${searchWords.word}) - length(${term}))`, MAX_LENGTH_DIFFERENCE),
       ),
     )
-    .orderBy(desc(searchWords.mistakeCount))
+    .orderBy(desc(sql.join(pairMatches, sql` + `)), desc(searchWords.mistakeCount))
     .limit(MAX_CANDIDATE_COUNT);
-  return [...tagWords, ...wordRows.map(({ word }) => word)].slice(0, MAX_CANDIDATE_COUNT);
+});
+
+/** Lists words with the initial and about the length of `term`: those of tags, then likely ones. */
+async function listCandidateWords(reader: Reader, term: string): Promise<string[]> {
+  const tagRow = await prepareTagSelect(reader).get();
+  const tagWords = [...extractCorrectableWords(tagRow?.text ?? '')].filter(
+    (word) => word[0] === term[0] && Math.abs(word.length - term.length) <= MAX_LENGTH_DIFFERENCE,
+  );
+  const wordRows = await prepareWordSelect(reader).all({ term });
+  // Of two equally close words, fuse.js returns the earlier one.
+  wordRows.sort((first, second) => second.mistakeCount - first.mistakeCount);
+  return [...tagWords, ...wordRows.map(({ word }) => word)];
 }

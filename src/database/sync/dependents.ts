@@ -2,10 +2,11 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Reader } from '../database';
+import { isOneOf } from '../listParameters';
 import { mistakes } from '../schema/mistakes';
 import { erasedIds, purgedDependents } from '../schema/sync';
 import type { RecordKind } from './recordSchema';
-import { isOneOf, RECORD_TABLES } from './recordTables';
+import { RECORD_TABLES } from './recordTables';
 
 /**
  * A dependent is a record that belongs to a mistake. It is obsolete while that mistake is deleted

@@ -3,13 +3,14 @@ import { getTableName, or, type SQL, sql } from 'drizzle-orm';
 import { splitIntoChunks } from '../../lib/chunks';
 import type { Database, Reader, Transaction } from '../database';
 import { refreshLabels } from '../labels/labelWrites';
+import { isOneOf } from '../listParameters';
 import { refreshMistake } from '../mistakes/mistakeWrites';
 import { analysisRequests, mistakeKnowledgePoints } from '../schema/analyses';
 import { images, mistakes, mistakeTags } from '../schema/mistakes';
 import { settings } from '../schema/settings';
 import { erasedIds, erasures } from '../schema/sync';
 import { createVersion } from '../versions';
-import { isOneOf, RECORD_TABLES } from './recordTables';
+import { RECORD_TABLES } from './recordTables';
 
 /** Keeps an erasure file quick to validate, and far below the server's size limit. */
 const MAX_IDS_PER_ERASURE = 2000;

@@ -1,10 +1,11 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { refreshKnowledgePoints } from '../analyses/analyses';
 import type { Transaction } from '../database';
 import { refreshLabels } from '../labels/labelWrites';
 import { refreshMistake, replaceMistakeTags } from '../mistakes/mistakeWrites';
+import { createPlaceholders, createUpsertAssignments, defineQuery } from '../preparedQueries';
 import { refreshSchedule } from '../reviews/schedules';
 import { versionColumns } from '../schema/versionColumns';
 import { refreshSearchIndex } from '../search/searchIndex';
@@ -44,23 +45,45 @@ function isMistakeTombstone(record: SyncRecord): boolean {
   return record.kind === 'mistake' && record.deleted;
 }
 
+/** A placeholder is named by its row index and field, such as `0.updatedAt`. */
+const prepareRecordUpsert = defineQuery(
+  (orm, kind: RecordKind, rowCount: number, fields: string[], updatedFields: string[]) => {
+    const table = RECORD_TABLES[kind];
+    const rows = Array.from({ length: rowCount }, (_, index) =>
+      createPlaceholders(fields, `${index}.`),
+    );
+    const set = createUpsertAssignments(updatedFields.filter((field) => field !== 'id'));
+    return orm
+      .insert<SQLiteTable>(table)
+      .values(rows)
+      .onConflictDoUpdate({ target: table.id, set });
+  },
+);
+
 /** An existing row receives `updatedFields`, by default every field of the record. */
 async function upsertRecords(
-  { orm }: Transaction,
+  transaction: Transaction,
   records: SyncRecord[],
   updatedFields?: string[],
 ): Promise<void> {
   const [firstRecord] = records;
   if (!firstRecord) return;
 
-  const table = RECORD_TABLES[firstRecord.kind];
-  const assignments = (updatedFields ?? Object.keys(firstRecord))
-    .filter((field) => field !== 'id' && field in getTableColumns(table))
-    .map((field) => [field, sql`excluded.${sql.identifier(field)}`]);
-  await orm
-    .insert<SQLiteTable>(table)
-    .values(records)
-    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) });
+  const { kind } = firstRecord;
+  const columns = getTableColumns(RECORD_TABLES[kind]);
+  const fields = Object.keys(firstRecord).filter((field) => field in columns);
+  const values: Record<string, unknown> = {};
+  records.forEach((record: Record<string, unknown>, index) => {
+    for (const field of fields) values[`${index}.${field}`] = record[field];
+  });
+  const query = prepareRecordUpsert(
+    transaction,
+    kind,
+    records.length,
+    fields,
+    updatedFields ?? fields,
+  );
+  await query.run(values);
 }
 
 async function refreshDerivedRows(

@@ -2,10 +2,11 @@ import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import { UNDO_PERIOD_MS } from '../../domain/mistake';
 import type { Reader } from '../database';
+import { isOneOf } from '../listParameters';
 import { mistakes, mistakeTags } from '../schema/mistakes';
 import type { Version } from '../versions';
 import type { RecordKind } from './recordSchema';
-import { EMPTY_MISTAKE_CONTENT, isOneOf, RECORD_TABLES } from './recordTables';
+import { EMPTY_MISTAKE_CONTENT, RECORD_TABLES } from './recordTables';
 
 export type RecordVersion = Version & { id: string; deleted: boolean };
 

@@ -1,5 +1,3 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
-
 import { analyses, weakSummaries } from '../schema/analyses';
 import { subjects, tags } from '../schema/labels';
 import { images, mistakes, notes } from '../schema/mistakes';
@@ -33,8 +31,3 @@ export const EMPTY_MISTAKE_CONTENT = {
   wrongAnswer: '',
   correctAnswer: '',
 } satisfies Partial<typeof mistakes.$inferInsert>;
-
-/** Like `inArray`, but binds one parameter, so a long list costs no time on the JS thread. */
-export function isOneOf(column: Column, ids: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
-}

@@ -2,13 +2,14 @@ import { and, desc, eq, isNotNull, lte, ne, or } from 'drizzle-orm';
 
 import { refreshKnowledgePoints } from '../analyses/analyses';
 import type { Reader, Transaction } from '../database';
+import { isOneOf } from '../listParameters';
 import { analysisRequests, weakSummaries } from '../schema/analyses';
 import { mistakes, mistakeTags } from '../schema/mistakes';
 import { purgedDependents } from '../schema/sync';
 import { incrementVersion } from '../versions';
 import type { Dependent } from './dependents';
 import type { RecordKind } from './recordSchema';
-import { EMPTY_MISTAKE_CONTENT, isOneOf, RECORD_TABLES } from './recordTables';
+import { EMPTY_MISTAKE_CONTENT, RECORD_TABLES } from './recordTables';
 
 export async function purgeDependents(
   transaction: Transaction,

@@ -78,6 +78,12 @@ CREATE TABLE `mistake_tags` (
 );
 --> statement-breakpoint
 CREATE INDEX `mistake_tags_tag` ON `mistake_tags` (`tagId`,`mistakeId`);--> statement-breakpoint
+CREATE TABLE `mistake_words` (
+	`word` text NOT NULL,
+	`mistakeId` text NOT NULL,
+	PRIMARY KEY(`word`, `mistakeId`)
+);
+--> statement-breakpoint
 CREATE TABLE `mistakes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -95,7 +101,8 @@ CREATE TABLE `mistakes` (
 	`problemText` text NOT NULL,
 	`ocrRawText` text NOT NULL,
 	`wrongAnswer` text NOT NULL,
-	`correctAnswer` text NOT NULL
+	`correctAnswer` text NOT NULL,
+	`locallyDeletedAt` integer
 );
 --> statement-breakpoint
 CREATE INDEX `mistakes_newest` ON `mistakes` (`deleted`,`createdAt`,`id`,`subjectId`,`errorType`,`searchText`);--> statement-breakpoint
@@ -142,4 +149,22 @@ CREATE INDEX `review_schedules_queue` ON `review_schedules` (`isMarkedMastered`,
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `erased_ids` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `erasures` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`writeId` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`recordIds` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `purged_dependents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mistakeId` text NOT NULL,
+	`updatedAt` integer NOT NULL
 );
