@@ -44,7 +44,7 @@ export default function Formula({ formula, variant, color }: FormulaProps): Reac
   return (
     <View style={{ width, flexShrink: 1, paddingTop, paddingBottom }} onLayout={handleLayout}>
       {isScrollable ? (
-        <ScrollView horizontal persistentScrollbar>
+        <ScrollView horizontal persistentScrollbar tabIndex={0}>
           {image}
         </ScrollView>
       ) : (
