@@ -1,13 +1,17 @@
 import { createNetworkApiTransport } from '../src/services/apiTransport/networkApiTransport';
 import type { Services } from '../src/services/services';
 import { createAdjustableClock } from './adjustableClock';
+import { createAdjustableDatabase } from './adjustableDatabase';
 import type { DevSection, DevStorage } from './devEnvironment';
 import { getDevApiBaseUrl, testLoginSection } from './devServer';
 import { createFakeBilling } from './fakeBilling';
 import { sampleNotebookSection } from './sampleNotebook/loadSampleNotebook';
 
 type CommonStandIns = {
-  services: Pick<Services, 'apiTransport' | 'appLifecycle' | 'billing' | 'clock'>;
+  services: Pick<
+    Services,
+    'apiTransport' | 'appLifecycle' | 'billing' | 'clock' | 'openSqlConnection'
+  >;
   sections: DevSection[];
   /** Sends the app to the background and back. */
   resumeApp(): void;
@@ -17,11 +21,18 @@ type CommonStandIns = {
 export function createCommonStandIns(storage: DevStorage): CommonStandIns {
   const { appLifecycle, clock, resumeApp, section: clockSection } = createAdjustableClock(storage);
   const { billing, sections: billingSections } = createFakeBilling(storage, clock);
+  const { openSqlConnection, section: databaseSection } = createAdjustableDatabase(storage);
   const apiTransport = createNetworkApiTransport(getDevApiBaseUrl());
 
   return {
-    services: { apiTransport, appLifecycle, billing, clock },
+    services: { apiTransport, appLifecycle, billing, clock, openSqlConnection },
     resumeApp,
-    sections: [sampleNotebookSection, clockSection, testLoginSection, ...billingSections],
+    sections: [
+      sampleNotebookSection,
+      databaseSection,
+      clockSection,
+      testLoginSection,
+      ...billingSections,
+    ],
   };
 }

@@ -4,7 +4,6 @@ import { createNetInfoConnectivity } from '../../src/services/connectivity/netIn
 import { createExpoImageProcessor } from '../../src/services/imageProcessor/expoImageProcessor';
 import { expoLocale } from '../../src/services/locale/expoLocale';
 import { expoPhotoLibrary } from '../../src/services/photoLibrary/expoPhotoLibrary';
-import { openExpoSqlConnection } from '../../src/services/sqlite/expoSqlConnection';
 import { createCommonStandIns } from '../commonStandIns';
 import type { DevEnvironment } from '../devEnvironment';
 import { blobMultipartForms } from './blobMultipartForms';
@@ -49,7 +48,6 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       locale: expoLocale,
       multipartForms: blobMultipartForms,
       notifications,
-      openSqlConnection: openExpoSqlConnection,
       photoLibrary: expoPhotoLibrary,
       printer: browserPrinter,
       secureStore: browserSecureStore,

@@ -13,6 +13,7 @@ import type { DevSection } from '../devEnvironment';
 import { BIOLOGY_MISTAKES } from './biology';
 import { CHEMISTRY_MISTAKES } from './chemistry';
 import { ENGLISH_MISTAKES } from './english';
+import { LONG_TEXT_SAMPLES_BY_SUBJECT } from './longText';
 import { MATH_MISTAKES } from './math';
 import { PHYSICS_MISTAKES } from './physics';
 import type { SampleMistake } from './sampleMistake';
@@ -31,13 +32,27 @@ const ANSWER_MASK = { left: 0.04, top: 0.5, width: 0.92, height: 0.42 };
 
 export const sampleNotebookSection: DevSection = {
   title: 'Notebook',
-  actions: [{ label: 'Load sample notebook', run: loadSampleNotebook, restartsApp: true }],
+  actions: [
+    {
+      label: 'Load sample notebook',
+      run: (services) => loadSamples(services, SAMPLES_BY_SUBJECT),
+      restartsApp: true,
+    },
+    {
+      label: 'Load long text',
+      run: (services) => loadSamples(services, LONG_TEXT_SAMPLES_BY_SUBJECT),
+      restartsApp: true,
+    },
+  ],
 };
 
-async function loadSampleNotebook(services: Services): Promise<void> {
+async function loadSamples(
+  services: Services,
+  samplesBySubject: Record<string, SampleMistake[]>,
+): Promise<void> {
   const database = await openDatabase(services);
 
-  for (const [subjectName, samples] of Object.entries(SAMPLES_BY_SUBJECT)) {
+  for (const [subjectName, samples] of Object.entries(samplesBySubject)) {
     await database.runTransaction(async (transaction) => {
       for (const sample of samples) await insertSample(transaction, services, subjectName, sample);
     });
