@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import type { DevEnvironment } from './devEnvironment';
 
+/** Metro's server bundles an `import()` when it runs, so a phone never builds the browser's modules. */
 async function loadEnvironment(): Promise<DevEnvironment> {
   if (Platform.OS === 'web') {
     const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
@@ -16,8 +17,11 @@ async function loadEnvironment(): Promise<DevEnvironment> {
   return (await import('./phoneEnvironment')).createPhoneEnvironment();
 }
 
+// Android delivers a notification event without rendering, and Notifee needs its handler by then.
+const environmentPromise = loadEnvironment();
+
 const LoadedApp = lazy(async () => {
-  const environment = await loadEnvironment();
+  const environment = await environmentPromise;
   const { default: DevApp } = await import('./DevApp');
   return { default: () => createElement(DevApp, { environment }) };
 });
