@@ -12,9 +12,10 @@ for (const platform of ['ios', 'android']) {
     .flatMap((name) => JSON.parse(readFileSync(path.join(directory, name), 'utf8')).sources);
 
   assert.ok(sources.includes('/App.tsx'), `The ${platform} source map does not list /App.tsx`);
-  assert.deepEqual(
-    sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
-    [],
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+  assert.ok(
+    developmentSources.length === 0,
+    `The ${platform} bundle contains ${developmentSources.join(', ')}`,
   );
   console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
 }
