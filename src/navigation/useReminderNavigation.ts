@@ -4,12 +4,11 @@ import { useEffect } from 'react';
 import { useServices } from '../app/core/servicesContext';
 import type { RootStackParamList, ScreenProps } from './routes';
 
-/** Closing one of these screens would discard a draft or the progress of a session. */
+/** Closing one of these screens would discard a draft or a practice. A review saves each rating. */
 const UNSAVED_STATE_ROUTES: (keyof RootStackParamList)[] = [
   'Crop',
   'EditMistake',
   'PracticeSession',
-  'ReviewSession',
 ];
 
 /**
@@ -25,7 +24,7 @@ export function useReminderNavigation(): void {
       notifications.subscribeToPresses(() => {
         const { routes } = navigation.getState();
         if (routes.some(({ name }) => UNSAVED_STATE_ROUTES.includes(name))) {
-          navigation.navigate('ReviewSession', undefined, { merge: true });
+          navigation.navigate('ReviewSession');
         } else {
           navigation.popTo('Tabs', { screen: 'Review' });
         }

@@ -5,7 +5,7 @@ import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { enterText, launchApp, pressButton, suspendApp } from '../helpers/app';
 import { startCapture } from '../helpers/capture';
 import { createProtectedDevice, launchUnlockedApp } from '../helpers/lock';
-import { launchWithDueMistakes } from '../helpers/review';
+import { answerCard, launchWithDueMistakes, startReview } from '../helpers/review';
 
 const findSelectedReviewTab = () => screen.findByRole('tab', { name: /Review/, selected: true });
 const pressReminder = ({ services }) => act(async () => services.notifications.pressNotification());
@@ -25,6 +25,18 @@ test('a reminder opens Review from another screen', async () => {
   await pressReminder(device);
 
   expect(await findSelectedReviewTab()).toBeOnTheScreen();
+});
+
+test('a reminder closes the finished screen of the previous day’s review', async () => {
+  const device = await launchWithDueMistakes([{}]);
+  await startReview();
+  await answerCard('Forgot');
+  await screen.findByText('All done for today');
+  await suspendApp(device, { days: 1 });
+
+  await pressReminder(device);
+
+  expect(await screen.findByRole('button', { name: 'Start review' })).toBeOnTheScreen();
 });
 
 test('a reminder pressed while the app is locked opens Review after unlocking', async () => {
