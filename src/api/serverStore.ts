@@ -16,7 +16,7 @@ const TRANSFER_TIMEOUT_MS = 120_000;
 
 type Listing = { etag?: string; names: string[] };
 
-export type ServerStore = CloudStore & {
+type ServerStore = CloudStore & {
   /** Rejects the calls in progress without waiting for their timeout. */
   abortRequests(): void;
 };

@@ -7,6 +7,7 @@ import {
 } from '../../src/database/analyses/analysisRequests';
 import { insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice, setAccountSubscription } from '../builders/subscriber';
+import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
 import { CANNED_ANALYSIS } from '../fakes/fakeServer';
 import { completeSignIn, findPaywall } from '../helpers/account';
 import { launchAtMistake, launchAtNewMistake } from '../helpers/analysis';
@@ -209,6 +210,18 @@ describe('a refused analysis', () => {
 
     expect(await findNewCause()).toBeOnTheScreen();
     expect(device.server.getRequestBodies(ROUTE)).toHaveLength(2);
+  });
+
+  test('does not suggest Restore when the subscription expired while the app was open', async () => {
+    await launchAtNewMistake(device);
+    device.services.billing.setEntitlement(STORE_ENTITLEMENTS.lapsed);
+    setAccountSubscription(device.server, 'lapsed');
+
+    await pressButton('Analyze with AI');
+
+    await findPaywall();
+    await advanceTimers(1000);
+    expect(screen.queryByText(/We couldn’t confirm your subscription/)).toBeNull();
   });
 
   test('opens the Paywall after a second 402', async () => {

@@ -7,8 +7,9 @@ import type { Schemas } from '../../api/schemas';
 import type { Database } from '../../database/database';
 import { updateSettings } from '../../database/settings';
 import type { Account } from '../../domain/account';
-import type { Billing } from '../../services/billing/billing';
+import type { StoreEntitlement } from '../../services/billing/billing';
 import type { Services } from '../../services/services';
+import { saveStoreEntitlement } from '../subscription/saveStoreEntitlement';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -24,7 +25,12 @@ export function createSessionClient(services: SessionServices, database: Databas
   const client: AxiosInstance = createApiClient(services.apiTransport, {
     readToken: () => readSessionToken(services),
     onUnauthorized: () => clearSession(services, database),
-    onEntitlementRequired: () => sendStoreTransaction(client, services.billing),
+    async onEntitlementRequired() {
+      const entitlement = await services.billing.getStatus();
+      // The store emits no event for an expiry, so a 402 can be the first sign of one.
+      await saveStoreEntitlement(database, entitlement);
+      return sendStoreTransaction(client, entitlement);
+    },
   });
   return client;
 }
@@ -32,9 +38,8 @@ export function createSessionClient(services: SessionServices, database: Databas
 /** Attaches this device's purchase to the account. Resolves to true if that entitles the account. */
 export async function sendStoreTransaction(
   client: AxiosInstance,
-  billing: Billing,
+  { signedTransaction }: StoreEntitlement,
 ): Promise<boolean> {
-  const { signedTransaction } = await billing.getStatus();
   if (signedTransaction === null) return false;
   try {
     return (await updateSubscription(client, { signedTransaction })).isActive;

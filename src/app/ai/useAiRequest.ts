@@ -13,8 +13,8 @@ import { type AiFailure, OfflineError, toAiFailure } from './aiFailure';
 export type AiRequest = { start(): void; isPending: boolean; failure: AiFailure | null };
 
 /**
- * Runs `sendRequest` once the user has a subscription, a connection and a session, and leads them to
- * whichever is missing. The request continues if the user leaves the screen.
+ * Runs `sendRequest`, which requires an entitlement, a connection and a session. Without them it opens
+ * the Paywall, fails as `offline` or opens sign-in. The request continues after the screen unmounts.
  */
 export function useAiRequest(sendRequest: SendRequest): AiRequest {
   const { appLifecycle, connectivity, crashReporter } = useServices();

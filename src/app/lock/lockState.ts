@@ -16,7 +16,7 @@ export type LockState = {
   graceStart: ClockReading | null;
 };
 
-export type LockEvent =
+type LockEvent =
   | { type: LifecycleState; time: ClockReading; graceSec: number }
   | { type: 'promptOpened' }
   | { type: 'promptClosed'; time: ClockReading; result: AuthenticationResult };

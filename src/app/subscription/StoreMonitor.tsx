@@ -46,10 +46,11 @@ function useTransactionUpload(): void {
 
   useEffect(() => {
     if (accountId === undefined || entitlementExpiresAt === null) return;
-    sendStoreTransaction(apiClient, billing).then(
-      () => refreshAccount(queryClient),
+    billing
+      .getStatus()
+      .then((entitlement) => sendStoreTransaction(apiClient, entitlement))
+      .then(() => refreshAccount(queryClient))
       // The next 402 repeats a failed upload.
-      () => undefined,
-    );
+      .catch(() => undefined);
   }, [apiClient, billing, queryClient, accountId, entitlementExpiresAt]);
 }

@@ -7,7 +7,7 @@ import { finishPendingErasure, runSync, type SyncResult } from '../../sync/runSy
 import type { SyncOptions } from '../../sync/syncContext';
 import { AccountChangedError } from './syncFailure';
 
-export type SyncDependencies = Services & { database: Database; serverStore: CloudStore };
+type SyncDependencies = Services & { database: Database; serverStore: CloudStore };
 
 /** Resolves to null when the device is signed out of `destination`. */
 export async function getAccountId(

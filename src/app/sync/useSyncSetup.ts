@@ -19,7 +19,7 @@ export type SyncSetup = {
   startSync(destination: SyncDestination): void;
   stopSync(): void;
   requestedDestination: SyncDestination | undefined;
-  /** True while the account of `requestedDestination`, which is not the last one used, awaits an answer. */
+  /** True while a target that differs from `syncTarget` is neither confirmed nor rejected. */
   needsConfirmation: boolean;
   confirmTarget(): void;
   rejectTarget(): void;

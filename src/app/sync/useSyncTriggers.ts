@@ -17,7 +17,7 @@ export function useSyncTriggers(controller: SyncController): void {
   useICloudTriggers(controller);
 }
 
-/** Runs at launch, and starts over whenever a condition of the run in progress changes. */
+/** Runs at launch, and restarts whenever a precondition of the run in progress changes. */
 function useSettingsTrigger(controller: SyncController): void {
   const { syncEnabled, syncTarget, account } = useSettings();
   const subscriptionState = useSubscriptionState();
