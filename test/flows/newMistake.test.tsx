@@ -52,6 +52,16 @@ describe('typing', () => {
     ]);
   });
 
+  test('pasted text is kept past a NUL character', async () => {
+    await enterText('Problem', 'Solve\0 for x');
+    await selectChoice('Math');
+
+    await pressButton('Save');
+    await waitForMistakeList();
+
+    expect(await listSavedMistakes(device)).toMatchObject([{ problemText: 'Solve for x' }]);
+  });
+
   test('a mistake needs text or a photo', async () => {
     await enterText('Problem', '  \n');
 
