@@ -61,7 +61,11 @@ export default function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { maxWidth: 280, paddingVertical: (sizes.touchTarget - sizes.chip) / 2 },
+  touchTarget: {
+    maxWidth: 280,
+    justifyContent: 'center',
+    paddingVertical: (sizes.touchTarget - sizes.chip) / 2,
+  },
   chip: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.chip,

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet } from 'react-native';
-import Animated, { SlideInRight } from 'react-native-reanimated';
+import Animated, { SlideInRight, useReducedMotion } from 'react-native-reanimated';
 
 import { useMistake } from '../../app/notebook/useMistake';
 import type { Mistake } from '../../domain/mistake';
@@ -27,13 +27,15 @@ export default function Flashcard({ snapshot, children }: FlashcardProps): React
   const mistake = useMistake(snapshot.id).data ?? snapshot;
   const [isRevealed, setIsRevealed] = useState(false);
   const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
 
   /** Scrolls an answer into view when it lies below a long problem. */
   function handleAnswerLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!viewportSize) return;
     const overflow = layout.y + layout.height + spacing.xl - viewportSize.height;
-    if (overflow > 0) scrollRef.current?.scrollTo({ y: Math.min(overflow, layout.y) });
+    if (overflow <= 0) return;
+    scrollRef.current?.scrollTo({ y: Math.min(overflow, layout.y), animated: !isMotionReduced });
   }
 
   return (

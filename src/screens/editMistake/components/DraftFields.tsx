@@ -4,6 +4,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../../styles/theme';
 import type { SymbolTarget } from '../hooks/useSymbolTarget';
@@ -19,6 +20,11 @@ type DraftFieldsProps = { onTextFocus(target: SymbolTarget): void };
 
 export default function DraftFields({ onTextFocus }: DraftFieldsProps): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
+
+  function handleScrollRequest(top: number): void {
+    scrollViewRef.current?.scrollTo({ y: top - spacing.lg, animated: !isMotionReduced });
+  }
 
   return (
     <KeyboardAwareScrollView
@@ -39,9 +45,7 @@ export default function DraftFields({ onTextFocus }: DraftFieldsProps): ReactEle
         />
         <RecognitionStatus />
       </View>
-      <SubjectField
-        onScrollRequest={(top) => scrollViewRef.current?.scrollTo({ y: top - spacing.lg })}
-      />
+      <SubjectField onScrollRequest={handleScrollRequest} />
       <View style={styles.answers}>
         <DraftTextField
           name="wrongAnswer"

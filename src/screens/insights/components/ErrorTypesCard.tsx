@@ -60,7 +60,7 @@ export default function ErrorTypesCard({ counts }: { counts: ErrorTypeCount[] })
 
 const styles = StyleSheet.create({
   chart: { flexWrap: 'wrap', justifyContent: 'center' },
-  legend: { flexGrow: 1, flexBasis: 140 },
+  legend: { flexGrow: 1 },
   legendRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -9,12 +9,14 @@ import Row from '../../../components/layout/Row';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { radii, sizes, typography } from '../../../styles/theme';
 import { useColors } from '../../../styles/useColors';
+import { useIsLargeText } from '../../../styles/useIsLargeText';
 
 type SearchFieldProps = { value: string; onChange(value: string): void };
 
 export default function SearchField({ value, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row style={styles.field}>
@@ -22,7 +24,7 @@ export default function SearchField({ value, onChange }: SearchFieldProps): Reac
       <TextInput
         role="searchbox"
         aria-label="Search"
-        placeholder="Search text, notes and tags"
+        placeholder={isLargeText ? 'Search' : 'Search text, notes and tags'}
         placeholderTextColor={colors.secondaryLabel}
         selectionColor={colors.illustration}
         autoCapitalize="none"
