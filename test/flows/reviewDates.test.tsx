@@ -5,6 +5,7 @@ import { createTestDevice } from '../builders/device';
 import { insertMistake } from '../builders/mistakes';
 import { createFakeClock } from '../fakes/fakeClock';
 import { advanceTimers, launchApp, openTab, suspendApp } from '../helpers/app';
+import { answerCard, launchWithDueMistakes, startReview } from '../helpers/review';
 
 declare function setTimeZone(timeZone: string): void;
 
@@ -58,4 +59,15 @@ test('the due badges update when the app is in the background past midnight', as
   await suspendApp(device, { minutes: 1 });
 
   expect(await screen.findByText('Due today')).toBeOnTheScreen();
+});
+
+test('a finished screen that stays open until the next day offers the new queue', async () => {
+  const device = await launchWithDueMistakes([{}]);
+  await startReview();
+  await answerCard('Forgot');
+  await screen.findByText('All done for today');
+
+  await suspendApp(device, { days: 1 });
+
+  expect(await screen.findByText('Keep reviewing')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useToday } from '../../app/core/todayContext';
 import Flashcard from '../../components/flashcard/Flashcard';
 import SessionLayout from '../../components/flashcard/SessionLayout';
 import QueryContent from '../../components/states/QueryContent';
@@ -9,6 +10,7 @@ import ReviewSummary from './components/ReviewSummary';
 import { useReviewSession } from './hooks/useReviewSession';
 
 export default function ReviewSessionScreen({ route }: ScreenProps<'ReviewSession'>): ReactElement {
+  const today = useToday();
   const { headQuery, savedRatings, rateCard, undoLastRating } = useReviewSession(
     route.params?.subjectId,
   );
@@ -26,7 +28,7 @@ export default function ReviewSessionScreen({ route }: ScreenProps<'ReviewSessio
               <RatingButtons mistake={mistake} onRate={rateCard} />
             </Flashcard>
           ) : (
-            <ReviewSummary savedRatings={savedRatings} />
+            <ReviewSummary key={today} savedRatings={savedRatings} />
           )
         }
       </QueryContent>
