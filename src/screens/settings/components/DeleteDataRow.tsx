@@ -16,7 +16,7 @@ import DeleteDataForm from './DeleteDataForm';
 export default function DeleteDataRow(): ReactElement {
   const sheet = useSheet();
   const { syncTarget, pendingErasureAt } = useSettings();
-  const { isEnabled, destination, failure } = useSyncStatus();
+  const { isEnabled, state, destination, failure } = useSyncStatus();
   const { phrase } = DESTINATION_NAMES[destination];
 
   return (
@@ -39,7 +39,11 @@ export default function DeleteDataRow(): ReactElement {
           <Notice
             icon={Cloud}
             tone="negative"
-            message={`Sync is on, so the copies in ${phrase} and on your other devices are erased too.`}
+            message={
+              state === 'lapsed'
+                ? `The copies in ${phrase} are erased too. Sync is paused, so delete the data on each of your other devices.`
+                : `Sync is on, so the copies in ${phrase} and on your other devices are erased too.`
+            }
           />
         )}
         {!isEnabled && syncTarget && (
