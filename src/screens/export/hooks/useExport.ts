@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../../app/core/servicesContext';
 import { useDatabase } from '../../../app/data/databaseContext';
 import { useIsContentHidden } from '../../../app/lock/contentHiddenContext';
-import { useSubscriptionState } from '../../../app/subscription/useSubscriptionState';
+import { useSubscriberAction } from '../../../app/subscription/useSubscriberAction';
 import type { SharedFile } from '../../../services/sharing/sharing';
 import type { ExportRequest } from '../logic/exportRequest';
 
@@ -21,10 +20,8 @@ type ExportAction = {
 
 /** Creates an export and opens the share sheet with it. Leaving the screen cancels it. */
 export function useExport(): ExportAction {
-  const navigation = useNavigation();
   const services = useServices();
   const reader = useDatabase();
-  const isSubscribed = useSubscriptionState() === 'active';
   const isContentHidden = useIsContentHidden();
   const abortController = useRef<AbortController>(null);
   const [completedCount, setCompletedCount] = useState(0);
@@ -52,16 +49,12 @@ export function useExport(): ExportAction {
 
   useEffect(() => () => abortController.current?.abort(), []);
 
-  function startExport(request: ExportRequest): void {
-    if (!isSubscribed) {
-      navigation.navigate('Paywall');
-      return;
-    }
+  const startExport = useSubscriberAction((request: ExportRequest) => {
     abortController.current?.abort();
     abortController.current = new AbortController();
     setCompletedCount(0);
     creation.mutate({ request, signal: abortController.current.signal });
-  }
+  });
 
   function cancelExport(): void {
     abortController.current?.abort();
