@@ -94,6 +94,10 @@ export const PLUS_SCENARIOS: Scenario[] = [
       await reportState('insights-summary', /^Generated/);
       await page.getByRole('button', { name: /^Biology, / }).scrollIntoViewIfNeeded();
       await reportState('insights-charts', 'By subject');
+      await pressButton(page, /^Biology, /);
+      await reportState('filtered-mistakes', 'Practice these');
+      await pressButton(page, 'Back');
+
       await pressButton(page, /^Knowledge graph/);
       await reportState('graph', page.getByLabel('Fit to screen'));
       await pressButton(page, /^factoring, /);
