@@ -49,5 +49,5 @@ export function parseFileName(name: string): RecordFile | null {
   });
   // Formatting again rejects extra fields, and other spellings of a number such as `1e3`.
   if (!fields || formatFileName(fields.kind, fields, fields.expiresAt) !== name) return null;
-  return { ...fields, name };
+  return { name, ...fields };
 }

@@ -57,7 +57,7 @@ function planLocalWinner(
 
   const expiresAt = canExpire ? now + RETENTION_MS : NO_EXPIRY;
   const name = formatFileName(kind, version, expiresAt);
-  return { upload: { ...version, kind, name, expiresAt, supersededFiles } };
+  return { upload: { kind, name, expiresAt, supersededFiles, ...version } };
 }
 
 function isFileExpired({ expiresAt }: RecordFile, now: number): boolean {

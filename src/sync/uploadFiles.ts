@@ -42,7 +42,7 @@ async function uploadRow(run: SyncRun, upload: Upload, row: RecordVersion): Prom
 
 /** Rejects when other devices would reject the record, or when an image's file is missing. */
 async function encodeRow(run: SyncRun, kind: RecordKind, row: RecordVersion): Promise<Uint8Array> {
-  const record = recordSchema.parse({ ...row, kind });
+  const record = recordSchema.parse({ kind, ...row });
   if (kind !== 'image') return encodeFile({ record, imageBytes: new Uint8Array() });
 
   const imageBytes = await run.documentStore.readFile(getImagePath(row.id, 'full'));
