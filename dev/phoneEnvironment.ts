@@ -1,7 +1,7 @@
 import Storage from 'expo-sqlite/kv-store';
 
 import { createNativeServices } from '../src/services/nativeServices';
-import { createCommonStandIns } from './commonStandIns';
+import { createCommonStandIns } from './common/commonStandIns';
 import type { DevEnvironment } from './devEnvironment';
 
 export function createPhoneEnvironment(): DevEnvironment {

@@ -2,8 +2,8 @@ import type {
   AuthenticationMethod,
   Authenticator,
 } from '../../src/services/authenticator/authenticator';
-import { createDevChoice } from '../devChoice';
 import type { DevSection } from '../devEnvironment';
+import { createDevChoice } from '../panel/devChoice';
 
 /** Long enough to see the lock screen. */
 const PROMPT_DURATION_MS = 700;

@@ -4,7 +4,7 @@ import { createNetInfoConnectivity } from '../../src/services/connectivity/netIn
 import { createExpoImageProcessor } from '../../src/services/imageProcessor/expoImageProcessor';
 import { expoLocale } from '../../src/services/locale/expoLocale';
 import { expoPhotoLibrary } from '../../src/services/photoLibrary/expoPhotoLibrary';
-import { createCommonStandIns } from '../commonStandIns';
+import { createCommonStandIns } from '../common/commonStandIns';
 import type { DevEnvironment } from '../devEnvironment';
 import { blobMultipartForms } from './blobMultipartForms';
 import { createBlobTemporaryFiles } from './blobTemporaryFiles';

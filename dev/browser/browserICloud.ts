@@ -1,8 +1,8 @@
 import { createEmitter } from '../../src/lib/createEmitter';
 import type { CloudStore } from '../../src/services/cloudStore/cloudStore';
 import type { ICloud, ICloudEvent } from '../../src/services/iCloud/iCloud';
-import { createDevChoice } from '../devChoice';
 import type { DevSection } from '../devEnvironment';
+import { createDevChoice } from '../panel/devChoice';
 
 const STATE_LABELS = {
   signedIn: 'iCloud signed in',

@@ -5,12 +5,15 @@ import type {
   Notifications,
   ScheduledNotification,
 } from '../../src/services/notifications/notifications';
-import { createDevChoice } from '../devChoice';
 import type { DevSection } from '../devEnvironment';
+import { createDevChoice } from '../panel/devChoice';
 
 const PERMISSION_LABELS = { granted: 'Allow notifications', denied: 'Deny notifications' };
 
-/** Nothing fires: the panel lists what is scheduled. `resumeApp` simulates the return from system settings. */
+/**
+ * Displays no notification; the panel lists the scheduled ones. `resumeApp` simulates the return
+ * from system settings.
+ */
 export function createBrowserNotifications(
   resumeApp: () => void,
 ): Notifications & { sections: DevSection[] } {

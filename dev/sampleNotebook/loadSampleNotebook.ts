@@ -112,7 +112,8 @@ async function importPhoto(
 ): Promise<StoredImage> {
   const id = createId();
   const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
-  for (const variant of IMAGE_VARIANTS)
+  for (const variant of IMAGE_VARIANTS) {
     await documentStore.importFile(localUri ?? uri, getImagePath(id, variant));
+  }
   return { id, size: PHOTO_SIZE };
 }

@@ -1,9 +1,9 @@
-import { createEmitter } from '../src/lib/createEmitter';
-import type { Services } from '../src/services/services';
-import { openExpoSqlConnection } from '../src/services/sqlite/expoSqlConnection';
-import type { SqlConnection } from '../src/services/sqlite/sqlConnection';
-import { createDevChoice } from './devChoice';
-import type { DevSection, DevStorage } from './devEnvironment';
+import { createEmitter } from '../../src/lib/createEmitter';
+import type { Services } from '../../src/services/services';
+import { openExpoSqlConnection } from '../../src/services/sqlite/expoSqlConnection';
+import type { SqlConnection } from '../../src/services/sqlite/sqlConnection';
+import type { DevSection, DevStorage } from '../devEnvironment';
+import { createDevChoice } from '../panel/devChoice';
 
 const BEHAVIOR_LABELS = {
   working: 'Queries succeed',

@@ -1,11 +1,11 @@
-import { createNetworkApiTransport } from '../src/services/apiTransport/networkApiTransport';
-import type { Services } from '../src/services/services';
+import { createNetworkApiTransport } from '../../src/services/apiTransport/networkApiTransport';
+import type { Services } from '../../src/services/services';
+import type { DevSection, DevStorage } from '../devEnvironment';
+import { sampleNotebookSection } from '../sampleNotebook/loadSampleNotebook';
 import { createAdjustableClock } from './adjustableClock';
 import { createAdjustableDatabase } from './adjustableDatabase';
-import type { DevSection, DevStorage } from './devEnvironment';
 import { getDevApiBaseUrl, testLoginSection } from './devServer';
 import { createFakeBilling } from './fakeBilling';
-import { sampleNotebookSection } from './sampleNotebook/loadSampleNotebook';
 
 type CommonStandIns = {
   services: Pick<

@@ -1,4 +1,4 @@
-import type { DevSection, DevStorage } from './devEnvironment';
+import type { DevSection, DevStorage } from '../devEnvironment';
 
 type DevChoice<Value> = { getValue(): Value; section: DevSection };
 

@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 
-import { createApiClient } from '../src/api/apiClient';
-import type { Schemas } from '../src/api/schemas';
-import { startSession } from '../src/app/account/session';
-import { openDatabase } from '../src/database/database';
-import type { Services } from '../src/services/services';
-import type { DevSection } from './devEnvironment';
+import { createApiClient } from '../../src/api/apiClient';
+import type { Schemas } from '../../src/api/schemas';
+import { startSession } from '../../src/app/account/session';
+import { openDatabase } from '../../src/database/database';
+import type { Services } from '../../src/services/services';
+import type { DevSection } from '../devEnvironment';
 
 const DEV_API_PORT = 8000;
 

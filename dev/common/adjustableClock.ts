@@ -2,12 +2,12 @@ import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 import { format } from 'date-fns/format';
 
-import { createEmitter } from '../src/lib/createEmitter';
-import type { LifecycleState } from '../src/services/appLifecycle/appLifecycle';
-import { reactNativeAppLifecycle } from '../src/services/appLifecycle/reactNativeAppLifecycle';
-import { systemClock } from '../src/services/clock/clock';
-import type { Services } from '../src/services/services';
-import type { DevAction, DevSection, DevStorage } from './devEnvironment';
+import { createEmitter } from '../../src/lib/createEmitter';
+import type { LifecycleState } from '../../src/services/appLifecycle/appLifecycle';
+import { reactNativeAppLifecycle } from '../../src/services/appLifecycle/reactNativeAppLifecycle';
+import { systemClock } from '../../src/services/clock/clock';
+import type { Services } from '../../src/services/services';
+import type { DevAction, DevSection, DevStorage } from '../devEnvironment';
 
 const OFFSET_KEY = 'clockOffsetMs';
 

@@ -1,0 +1,81 @@
+import {
+  type Billing,
+  NO_ENTITLEMENT,
+  PurchaseError,
+  type PurchaseFailure,
+} from '../../src/services/billing/billing';
+import type { Clock } from '../../src/services/clock/clock';
+import type { DevAction, DevSection, DevStorage } from '../devEnvironment';
+import { createFakeSubscription } from './fakeSubscription';
+
+type StoreBehavior = 'working' | 'slow' | 'unreachable' | 'absent' | PurchaseFailure;
+
+const SLOW_RESPONSE_MS = 5000;
+const OFFERS = {
+  monthly: { price: 4.99, displayPrice: '$4.99', displayPricePerMonth: '$4.99' },
+  yearly: { price: 29.99, displayPrice: '$29.99', displayPricePerMonth: '$2.50' },
+};
+
+/** A store that charges nothing. Only the development server accepts its transactions. */
+export function createFakeBilling(
+  storage: DevStorage,
+  clock: Clock,
+): { billing: Billing; sections: DevSection[] } {
+  const subscription = createFakeSubscription(storage, clock);
+  let behavior: StoreBehavior = 'working';
+
+  function requireReachableStore(): void {
+    if (behavior === 'unreachable') throw new Error('The fake store is set to unreachable');
+  }
+
+  const billing: Billing = {
+    get hasStore() {
+      return behavior !== 'absent';
+    },
+    async getOffers() {
+      requireReachableStore();
+      if (behavior === 'slow') {
+        await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+      }
+      return OFFERS;
+    },
+    getStatus: async () => (behavior === 'absent' ? NO_ENTITLEMENT : subscription.getEntitlement()),
+    async purchase(plan) {
+      requireReachableStore();
+      if (behavior === 'canceled' || behavior === 'pending' || behavior === 'failed') {
+        throw new PurchaseError(behavior);
+      }
+      subscription.startPlan(plan);
+      return subscription.getEntitlement();
+    },
+    async restore() {
+      requireReachableStore();
+      return subscription.getEntitlement();
+    },
+    subscribe: subscription.subscribe,
+  };
+
+  const storeSection: DevSection = {
+    title: 'Store',
+    getStatus: () => behavior,
+    actions: createBehaviorActions((nextBehavior) => void (behavior = nextBehavior)),
+  };
+
+  return { billing, sections: [subscription.section, storeSection] };
+}
+
+function createBehaviorActions(setBehavior: (behavior: StoreBehavior) => void): DevAction[] {
+  function createAction(label: string, behavior: StoreBehavior): DevAction {
+    return { label, run: () => setBehavior(behavior) };
+  }
+
+  return [
+    createAction('Grant purchases', 'working'),
+    createAction('Cancel purchases', 'canceled'),
+    createAction('Fail purchases', 'failed'),
+    createAction('Defer purchases', 'pending'),
+    createAction('Slow prices', 'slow'),
+    createAction('Store unreachable', 'unreachable'),
+    { ...createAction('No store (Android)', 'absent'), restartsApp: true },
+  ];
+}
