@@ -7,7 +7,7 @@ export type Analysis = {
   createdAt: number;
 };
 
-/** The status of the latest request. A failed request leaves the previous analysis in place. */
+/** The status of the latest request. A failed request keeps the previous analysis. */
 export type AnalysisStatus = 'pending' | 'done' | 'failed';
 
 export type WeakSummary = { generatedAt: number; text: string; topPoints: string[] };

@@ -42,7 +42,7 @@ function loadPixels(fileName, crop) {
   return { width, height, data: canvas.readPixels(0, 0, { width, height, ...format }) };
 }
 
-/** Multiplies the RGB channels in `frame` by `factors`, as ink or coloured light does. */
+/** Multiplies the RGB channels in `frame` by `factors`, as ink or colored light does. */
 function tintFrame({ data, width }, frame, factors) {
   for (let y = frame.top; y < frame.top + frame.height; y++) {
     for (let x = frame.left; x < frame.left + frame.width; x++) {
@@ -130,17 +130,17 @@ test('does not merge masks over unrecognized print', () => {
   expect(getMaskedFraction({ frame }, detectHandwritingRegions(pixels, equationLines))).toBe(0);
 });
 
-test('does not mask coloured type, banners or diagrams', () => {
+test('does not mask colored type, banners or diagrams', () => {
   expect(detectHandwritingRegions(loadPixels('colored-print.jpg'), [])).toEqual([]);
 });
 
-test('does not mask a coloured line that reads as a heading', () => {
+test('does not mask a colored line that reads as a heading', () => {
   const heading = { ...blueLine, text: 'Example 2' };
   const masks = detectHandwritingRegions(loadPixels('equation.jpg'), [printedLine, heading]);
   expect(getMaskedFraction(heading, masks)).toBe(0);
 });
 
-test('does not mask colour above the first printed line', () => {
+test('does not mask color above the first printed line', () => {
   const line = { text: 'Solve', frame: { left: 54, top: 170, width: 238, height: 19 } };
   expect(detectHandwritingRegions(loadPixels('equation.jpg'), [line])).toEqual([]);
 });

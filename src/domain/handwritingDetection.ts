@@ -15,7 +15,7 @@ export type { Pixels };
 
 /**
  * The long edge, in pixels, that the thresholds of `detectHandwritingRegions` assume. Downscale
- * with smoothing: nearest-neighbour sampling makes pen strokes look like type.
+ * with smoothing: nearest-neighbor sampling makes pen strokes look like type.
  */
 export const HANDWRITING_DETECTION_LONG_EDGE = 800;
 

@@ -40,7 +40,7 @@ function findRowToExtend(rows: readonly Row[], frame: Frame): Row | undefined {
 
 /**
  * Returns rows from top to bottom, each ordered from left to right. A line is compared with its
- * left neighbour only, so a row can drift vertically across a skewed photo.
+ * left neighbor only, so a row can drift vertically across a skewed photo.
  */
 function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
   const rows: Row[] = [];

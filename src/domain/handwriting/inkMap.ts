@@ -18,7 +18,7 @@ export const FAINT_INK = 4;
 
 export const BYTES_PER_PIXEL = 4;
 
-/** The paper colour is estimated per tile, which cancels colour casts and shadows. */
+/** The paper color is estimated per tile, which cancels color casts and shadows. */
 const TILE_SIZE = 32;
 const PAPER_SAMPLE_STEP = 5;
 const MAX_INK_REFLECTANCE = 0.8;
@@ -74,7 +74,7 @@ function classifyTile(pixels: Pixels, tile: Frame, inks: Uint8Array): void {
   }
 }
 
-/** Classifies each pixel by its colour relative to the surrounding paper. */
+/** Classifies each pixel by its color relative to the surrounding paper. */
 export function createInkMap(pixels: Pixels): InkMap {
   const { width, height } = pixels;
   const inks = new Uint8Array(width * height);

@@ -18,8 +18,8 @@ function isNoise({ inks, width }: InkMap, centerX: number, centerY: number): boo
 }
 
 /**
- * Erases the print pixels around `frame` that are specks or lie within a coloured stroke. JPEG
- * stores colour at a lower resolution, which leaves parts of a thin stroke grey.
+ * Erases the print pixels around `frame` that are specks or lie within a colored stroke. JPEG
+ * stores color at a lower resolution, which leaves parts of a thin stroke gray.
  */
 export function erasePrintNoise(inkMap: InkMap, frame: Frame): void {
   const area = clipFrame(padFrame(frame, NEIGHBORHOOD_RADIUS), inkMap);

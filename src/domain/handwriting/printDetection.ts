@@ -45,12 +45,12 @@ function isPrintedLine({ text, frame }: RecognizedLine, inkMap: InkMap): boolean
   return isHeading(text) || countInk(inkMap, frame, PRINT_INK) >= minPrintCount;
 }
 
-/** Returns the frames of the printed lines. A coloured number or term inside one is print too. */
+/** Returns the frames of the printed lines. A colored number or term inside one is print too. */
 export function findPrintedFrames(lines: readonly RecognizedLine[], inkMap: InkMap): Frame[] {
   return lines.filter((line) => isPrintedLine(line, inkMap)).map(({ frame }) => frame);
 }
 
-/** Returns the frames of the coloured type among `clusters`, which all have the same ink. */
+/** Returns the frames of the colored type among `clusters`, which all have the same ink. */
 export function findTypesetFrames(clusters: readonly MeasuredCluster[]): Frame[] {
   const typesetFrames = new Set(
     clusters
@@ -75,7 +75,7 @@ function isBeforePrint(frame: Frame, printedFrames: readonly Frame[]): boolean {
   );
 }
 
-/** Returns whether `cluster` is a long stroke or a hollow shape, as in a coloured diagram. */
+/** Returns whether `cluster` is a long stroke or a hollow shape, as in a colored diagram. */
 function isLineDrawing({ points, frame }: Cluster): boolean {
   if (points.length < getArea(frame) * MIN_HANDWRITING_COVERAGE) return true;
   if (Math.min(frame.width, frame.height) < MIN_DIAGRAM_SIZE) return false;

@@ -71,7 +71,7 @@ function findFaintPoints(frame: Frame, inkMap: InkMap): Point[] {
 
 export function measureCluster(cluster: Cluster, inkMap: InkMap, pixels: Pixels): MeasuredCluster {
   const { frame } = cluster;
-  // Thin type loses colour in compression, and would look irregular without its faint pixels.
+  // Thin type loses color in compression, and would look irregular without its faint pixels.
   const points = cluster.points.concat(findFaintPoints(frame, inkMap));
   const slices = getGroupFrames(points, ({ x }) => Math.floor((x - frame.left) / SLICE_WIDTH));
   const features = {

@@ -1,6 +1,6 @@
 /**
  * How much support a number needs from the sequence: none when `certain`, one consecutive
- * neighbour when `likely`, a clearer neighbour or two others when `ambiguous`, and a neighbour on
+ * neighbor when `likely`, a clearer neighbor or two others when `ambiguous`, and a neighbor on
  * each side when `unlikely`.
  */
 export type Certainty = 'certain' | 'likely' | 'ambiguous' | 'unlikely';

@@ -20,8 +20,9 @@ export function createNetworkApiTransport(baseUrl: string | undefined): ApiTrans
       let retryTimeout: ReturnType<typeof setTimeout> | undefined;
       socket.on('connect_error', () => {
         // Socket.IO retries after a network failure, but not after a refusal by the server.
-        if (!socket.active)
+        if (!socket.active) {
           retryTimeout = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+        }
       });
 
       return () => {

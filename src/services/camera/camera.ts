@@ -17,6 +17,6 @@ export interface Camera {
   hasPermission(): Promise<boolean>;
   /** Prompts when the system still allows it. Resolves to whether the permission is granted. */
   requestPermission(): Promise<boolean>;
-  /** The live picture. It fills its parent, and only one may be mounted at a time. */
+  /** The live preview. It fills its parent, and only one may be mounted at a time. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

@@ -47,22 +47,20 @@ test('reports a mount error as unavailable', () => {
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
-test('returns the file of a picture', async () => {
-  jest
-    .spyOn(CameraView.prototype, 'takePictureAsync')
-    .mockResolvedValue({
-      uri: 'file:///cache/Camera/a.jpg',
-      width: 3024,
-      height: 4032,
-      format: 'jpg',
-    });
+test('returns the file of a photo', async () => {
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({
+    uri: 'file:///cache/Camera/a.jpg',
+    width: 3024,
+    height: 4032,
+    format: 'jpg',
+  });
 
   expect(await renderViewfinder().ref.current!.takePhoto()).toEqual({
     uri: 'file:///cache/Camera/a.jpg',
   });
 });
 
-test('rejects when the picture fails', async () => {
+test('rejects when takePictureAsync fails', async () => {
   jest
     .spyOn(CameraView.prototype, 'takePictureAsync')
     .mockRejectedValue(new Error('Camera is not ready yet'));

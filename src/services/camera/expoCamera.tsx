@@ -15,9 +15,9 @@ function Viewfinder({ ref, isFlashOn, onReady, onUnavailable }: ViewfinderProps)
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const picture = await viewRef.current?.takePictureAsync({ quality: 0.9 });
-      if (!picture) throw new Error('takePictureAsync returned no picture');
-      return { uri: picture.uri };
+      const photo = await viewRef.current?.takePictureAsync({ quality: 0.9 });
+      if (!photo) throw new Error('takePictureAsync returned no photo');
+      return { uri: photo.uri };
     },
   }));
 

@@ -8,8 +8,9 @@ const FLATTENED_JPEG_QUALITY = 95;
 export function flattenImage(uri: string): Promise<string> {
   return readImage(uri, (image) => {
     const surface = Skia.Surface.Make(image.width(), image.height());
-    if (!surface)
+    if (!surface) {
       throw new Error(`Cannot allocate a surface of ${image.width()} x ${image.height()} pixels`);
+    }
     surface.getCanvas().clear(Skia.Color('white'));
     surface.getCanvas().drawImage(image, 0, 0);
     const snapshot = surface.makeImageSnapshot();

@@ -12,8 +12,9 @@ export const expoPhotoLibrary: PhotoLibrary = {
 
   async takePendingPhoto() {
     const result = await getPendingResultAsync();
-    if (result && 'code' in result)
+    if (result && 'code' in result) {
       throw new Error(`The pending pick failed with code ${result.code}`);
+    }
     return result && toPhotoAsset(result);
   },
 };
