@@ -13,9 +13,10 @@ export function openLibsqlConnection(path = ':memory:'): SqlConnection {
   async function prepareStatement(source: string): Promise<PreparedStatement> {
     const statement = database.prepare(source);
     const returnsRows = statement.columns().length > 0;
+    if (returnsRows) statement.raw();
     return {
       async execute(parameters) {
-        if (returnsRows) return statement.raw().all(parameters) as SqlValue[][];
+        if (returnsRows) return statement.all(parameters) as SqlValue[][];
         statement.run(parameters);
         return [];
       },
