@@ -1,5 +1,3 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-
 import {
   createFullCrop,
   type PhotoAsset,
@@ -9,11 +7,11 @@ import {
 import { denormalizeFrame, type Size } from '../../src/domain/geometry';
 import type { ImageFile } from '../../src/domain/images';
 import type { RecognizedLine } from '../../src/domain/recognizedText';
-import type { ViewfinderProps } from '../../src/services/camera/camera';
+import { createFakeCamera } from './fakeCamera';
 
 const ASSET_SIZE = { width: 4000, height: 3000 };
 
-/** `imageProcessor.temporaryUris` holds the files that these fakes created and nobody has removed. */
+/** `imageProcessor.temporaryUris` holds the files that these fakes created, until their removal. */
 export function createFakeCaptureServices() {
   const temporaryUris = new Set<string>();
   let fileCount = 0;
@@ -51,26 +49,6 @@ export function createFakeCaptureServices() {
       takePendingPhoto: jest.fn(async (): Promise<PhotoAsset | null> => null),
     },
     textRecognizer: { recognizeLines: jest.fn(async (): Promise<RecognizedLine[]> => []) },
-  };
-}
-
-function createFakeCamera(createFile: () => PhotoAsset) {
-  const state = { isPermitted: true, isAvailable: true };
-  const takePhoto = jest.fn(async () => createFile());
-
-  function Viewfinder({ ref, onReady, onUnavailable }: ViewfinderProps) {
-    const handleMount = useEffectEvent(state.isAvailable ? onReady : onUnavailable);
-    useImperativeHandle(ref, () => ({ takePhoto }));
-    useEffect(() => handleMount(), []);
-    return null;
-  }
-
-  return {
-    state,
-    takePhoto,
-    hasPermission: async () => state.isPermitted,
-    requestPermission: async () => state.isPermitted,
-    Viewfinder,
   };
 }
 

@@ -2,7 +2,7 @@ import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 
 /** A Monday, in the local time zone. */
-export const TEST_START_TIME = '2026-03-09T10:00';
+const TEST_START_TIME = '2026-03-09T10:00';
 
 export function createFakeClock(startTime = TEST_START_TIME) {
   let time = new Date(startTime);

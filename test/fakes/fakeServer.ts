@@ -8,8 +8,6 @@ import {
   type RouteHandler,
 } from './fakeRouter';
 
-export { createErrorResponse };
-
 export const SIGN_IN_CODE = '482913';
 
 export const CANNED_ANALYSIS: Schemas['Analysis'] = {
@@ -20,7 +18,7 @@ export const CANNED_ANALYSIS: Schemas['Analysis'] = {
   model: 'test-model',
 };
 
-export const CANNED_SUMMARY: Schemas['Summary'] = {
+const CANNED_SUMMARY: Schemas['Summary'] = {
   text: 'Start with linear equations, then practice sign rules.',
   model: 'test-model',
 };
@@ -45,10 +43,12 @@ export function createFakeServer() {
 
   function addRoute(name: string, handler: RouteHandler, access: Access = 'session') {
     router.addRoute(name, (request) => {
-      if (access !== 'public' && !tokens.has(getBearerToken(request)))
+      if (access !== 'public' && !tokens.has(getBearerToken(request))) {
         return createErrorResponse(401);
-      if (access === 'entitlement' && !account.entitlement.isActive)
+      }
+      if (access === 'entitlement' && !account.entitlement.isActive) {
         return createErrorResponse(402);
+      }
       return handler(request);
     });
   }
@@ -59,6 +59,24 @@ export function createFakeServer() {
     return token;
   }
 
+  const server = {
+    ...router,
+    account,
+    tokens,
+    addRoute,
+    issueToken,
+    revokeSessions: () => tokens.clear(),
+    emitEvent: events.emit,
+    subscribeToEvents: events.subscribe,
+  };
+  addAccountRoutes(server);
+  addAiRoutes(server);
+  return server;
+}
+
+export type FakeServer = ReturnType<typeof createFakeServer>;
+
+function addAccountRoutes({ account, addRoute, issueToken, tokens }) {
   function verifyCode({ body }: FakeRequest) {
     if (body.code !== SIGN_IN_CODE) return createErrorResponse(401, 'invalid_code');
     return { status: 200, data: { token: issueToken() } };
@@ -67,11 +85,6 @@ export function createFakeServer() {
   function revokeToken(request: FakeRequest) {
     tokens.delete(getBearerToken(request));
     return { status: 204 };
-  }
-
-  function createAiResponse(data: unknown) {
-    account.aiUsage.usedCount += 1;
-    return { status: 200, data };
   }
 
   addRoute('POST /auth/code', () => ({ status: 202, data: { expiresInSeconds: 600 } }), 'public');
@@ -83,19 +96,14 @@ export function createFakeServer() {
     account.entitlement = JSON.parse(body.signedTransaction);
     return { status: 200, data: account.entitlement };
   });
-  addRoute('POST /analysis', () => createAiResponse(CANNED_ANALYSIS), 'entitlement');
-  addRoute('POST /summary', () => createAiResponse(CANNED_SUMMARY), 'entitlement');
-
-  return {
-    ...router,
-    account,
-    tokens,
-    addRoute,
-    issueToken,
-    revokeSessions: () => tokens.clear(),
-    emitEvent: events.emit,
-    subscribeToEvents: events.subscribe,
-  };
 }
 
-export type FakeServer = ReturnType<typeof createFakeServer>;
+function addAiRoutes({ account, addRoute }) {
+  function createAiResponse(data: unknown) {
+    account.aiUsage.usedCount += 1;
+    return { status: 200, data };
+  }
+
+  addRoute('POST /analysis', () => createAiResponse(CANNED_ANALYSIS), 'entitlement');
+  addRoute('POST /summary', () => createAiResponse(CANNED_SUMMARY), 'entitlement');
+}

@@ -20,8 +20,9 @@ export function createFakeTemporaryFiles() {
       return getUri(path);
     },
     async removePath(path: string) {
-      for (const uri of files.keys())
+      for (const uri of files.keys()) {
         if (`${uri}/`.startsWith(`${getUri(path)}/`)) files.delete(uri);
+      }
     },
     async removeAllFiles() {
       files.clear();
