@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertMistake } from '../builders/mistakes';
+import { createSyncSubscriber } from '../builders/subscriber';
 import { advanceTimers, pressButton } from '../helpers/app';
-import { createSyncingDevice, editNotes, launchUntilIdle } from '../helpers/sync';
+import { editNotes, launchUntilIdle } from '../helpers/sync';
 
 async function switchToDevice(device) {
   screen.unmount();
@@ -10,8 +11,8 @@ async function switchToDevice(device) {
 }
 
 test('notes edited on device A appear on device B after its next sync', async () => {
-  const deviceA = await createSyncingDevice();
-  const deviceB = await createSyncingDevice({ cloudStore: deviceA.cloudStore, deviceIndex: 1 });
+  const deviceA = await createSyncSubscriber();
+  const deviceB = await createSyncSubscriber({ cloudStore: deviceA.cloudStore, deviceIndex: 1 });
   await insertMistake(deviceA.database, { problemText: 'Solve for x', notes: 'Check the signs' });
   await launchUntilIdle(deviceA);
   await switchToDevice(deviceB);

@@ -1,4 +1,6 @@
-import { openDatabase } from '../../src/database/database';
+import { type Database, openDatabase } from '../../src/database/database';
+import { updateSettings } from '../../src/database/settings';
+import type { Settings } from '../../src/domain/settings';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createIdSequence } from '../fakes/idSequence';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
@@ -18,3 +20,7 @@ export async function openTestDatabase({
 }
 
 export type TestDatabase = Awaited<ReturnType<typeof openTestDatabase>>;
+
+export function saveSettings(database: Database, changes: Partial<Settings>) {
+  return database.runTransaction((transaction) => updateSettings(transaction, changes));
+}

@@ -4,21 +4,25 @@ import type { WeakPoint } from '../../src/domain/weakness';
 import { createNodeShape } from '../../src/screens/knowledgeGraph/logic/nodeShape';
 import { insertMistake, type MistakeSeed } from './mistakes';
 
+const ANALYSIS = {
+  cause: 'The sign of 7 was kept.',
+  solutionSteps: ['Subtract 7.', 'Divide by 3.'],
+  knowledgePoints: ['linear equations'],
+  suggestion: 'Substitute the result.',
+  model: 'test',
+};
+
+export function insertAnalysis(database: Database, mistakeId: string, analysis = ANALYSIS) {
+  return database.runTransaction((transaction) => saveAnalysis(transaction, mistakeId, analysis));
+}
+
 export async function insertAnalyzedMistake(
   database: Database,
   knowledgePoints: string[],
   seed: MistakeSeed = {},
 ) {
   const id = await insertMistake(database, seed);
-  await database.runTransaction((transaction) =>
-    saveAnalysis(transaction, id, {
-      cause: 'The sign of 7 was kept.',
-      solutionSteps: ['Subtract 7.'],
-      knowledgePoints,
-      suggestion: 'Substitute the result.',
-      model: 'test',
-    }),
-  );
+  await insertAnalysis(database, id, { ...ANALYSIS, knowledgePoints });
   return id;
 }
 

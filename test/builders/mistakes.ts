@@ -31,8 +31,9 @@ export type MistakeSeed = Partial<MistakeInput> & { schedule?: Partial<ReviewSta
 export function insertMistake(database: Database, { schedule, ...input }: MistakeSeed = {}) {
   return database.runTransaction(async (transaction) => {
     const id = await createMistake(transaction, buildMistakeInput(input));
-    if (schedule)
+    if (schedule) {
       await saveSchedule(transaction, id, { ...createReviewState(transaction.today), ...schedule });
+    }
     return id;
   });
 }

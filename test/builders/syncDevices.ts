@@ -1,7 +1,6 @@
 import type { Duration } from 'date-fns';
 
 import { setMistakeDeleted, updateMistake } from '../../src/database/mistakes/mistakeWrites';
-import { updateSettings } from '../../src/database/settings';
 import { getImagePath, IMAGE_VARIANTS } from '../../src/domain/images';
 import type { MistakeInput } from '../../src/domain/mistake';
 import type { SqlValue } from '../../src/services/sqlite/sqlConnection';
@@ -11,7 +10,7 @@ import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeCloudStore, type FakeCloudStore } from '../fakes/fakeCloudStore';
 import { createFakeDocumentStore } from '../fakes/fakeDocumentStore';
 import { createIdSequence } from '../fakes/idSequence';
-import { openTestDatabase } from './database';
+import { openTestDatabase, saveSettings } from './database';
 import { insertMistake } from './mistakes';
 
 /** Creates the `SyncContext` of a fresh install that has sync on. */
@@ -19,9 +18,7 @@ export async function createSyncDevice(cloudStore = createFakeCloudStore(), devi
   const clock = createFakeClock();
   const createId = createIdSequence(deviceIndex);
   const database = await openTestDatabase({ clock, createId });
-  await database.runTransaction((transaction) =>
-    updateSettings(transaction, { syncEnabled: true }),
-  );
+  await saveSettings(database, { syncEnabled: true });
   const documentStore = createFakeDocumentStore();
   const { imageProcessor } = createFakeCaptureServices();
   return { clock, cloudStore, createId, database, documentStore, imageProcessor };
@@ -86,8 +83,9 @@ export async function dumpTables(device: SyncDevice) {
   const { executeStatement } = device.database.connection;
   const names = await selectValues(device, `select name from sqlite_master where type = 'table'`);
   const tables: Record<string, SqlValue[][]> = {};
-  for (const name of names.sort())
+  for (const name of names.sort()) {
     tables[name] = await executeStatement(`select * from ${name}`, []);
+  }
   return tables;
 }
 

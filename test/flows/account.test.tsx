@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertMistake, listTitles } from '../builders/mistakes';
 import { createSubscriberDevice, setAccountSubscription } from '../builders/subscriber';
 import { completeSignIn, confirmAccountDeletion, enterCode, submitEmail } from '../helpers/account';
-import { advanceTimers, launchApp, openTab, pressButton } from '../helpers/app';
+import { advanceTimers, launchApp, openTab, pressButton, setOnline } from '../helpers/app';
 
 let device;
 
@@ -12,8 +12,6 @@ async function launchAtAccount() {
   await openTab('Settings');
   await pressButton(/^Account/);
 }
-
-const goOffline = () => act(async () => device.services.connectivity.setOnline(false));
 
 describe('signing in', () => {
   beforeEach(async () => {
@@ -112,7 +110,7 @@ describe('signing in', () => {
   });
 
   test('asks for a connection while offline', async () => {
-    await goOffline();
+    await setOnline(device, false);
 
     await submitEmail();
 
@@ -134,7 +132,7 @@ describe('a signed-in account', () => {
   });
 
   test('signing out offline removes the token from the device', async () => {
-    await goOffline();
+    await setOnline(device, false);
 
     await pressButton(/Sign out/);
 

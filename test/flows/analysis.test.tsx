@@ -1,17 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getAnalysis, saveAnalysis } from '../../src/database/analyses/analyses';
+import { getAnalysis } from '../../src/database/analyses/analyses';
 import {
   getAnalysisStatus,
   startAnalysisRequest,
 } from '../../src/database/analyses/analysisRequests';
+import { insertAnalysis } from '../builders/insights';
 import { insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice, setAccountSubscription } from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
 import { CANNED_ANALYSIS } from '../fakes/fakeServer';
 import { completeSignIn, findPaywall } from '../helpers/account';
 import { launchAtMistake, launchAtNewMistake } from '../helpers/analysis';
-import { advanceTimers, openTab, pressButton, suspendApp } from '../helpers/app';
+import { advanceTimers, openTab, pressButton, setOnline, suspendApp } from '../helpers/app';
 
 const ROUTE = 'POST /analysis';
 
@@ -19,9 +20,10 @@ const findNewCause = () => screen.findByText('The 7 was added instead of subtrac
 
 async function launchAtAnalyzedMistake(device) {
   const mistakeId = await insertMistake(device.database);
-  await device.database.runTransaction((transaction) =>
-    saveAnalysis(transaction, mistakeId, { ...CANNED_ANALYSIS, cause: 'The previous cause.' }),
-  );
+  await insertAnalysis(device.database, mistakeId, {
+    ...CANNED_ANALYSIS,
+    cause: 'The previous cause.',
+  });
   await launchAtMistake(device);
 }
 
@@ -149,13 +151,22 @@ describe('a failed analysis', () => {
 });
 
 describe('a refused analysis', () => {
-  test('shows Daily limit reached after a 429, and stores no failure', async () => {
+  test('shows Daily limit reached after a 429', async () => {
+    device.server.failNext(ROUTE, 429);
+    await launchAtNewMistake(device);
+
+    await pressButton('Analyze with AI');
+
+    expect(await screen.findByText('Daily limit reached')).toBeOnTheScreen();
+  });
+
+  test('stores no failure after a 429', async () => {
     device.server.failNext(ROUTE, 429);
     const mistakeId = await launchAtNewMistake(device);
 
     await pressButton('Analyze with AI');
 
-    expect(await screen.findByText('Daily limit reached')).toBeOnTheScreen();
+    await screen.findByText('Daily limit reached');
     expect(await getAnalysisStatus(device.database, mistakeId)).toBe('done');
   });
 
@@ -176,7 +187,7 @@ describe('a refused analysis', () => {
     await pressButton('Analyze with AI');
     await screen.findByText('Connect to analyze');
 
-    await act(async () => device.services.connectivity.setOnline(true));
+    await setOnline(device, true);
 
     expect(await screen.findByRole('button', { name: 'Analyze with AI' })).toBeOnTheScreen();
   });

@@ -1,15 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getLatestWeakSummary } from '../../src/database/analyses/weakSummaries';
-import { updateSettings } from '../../src/database/settings';
+import { saveSettings } from '../builders/database';
 import { insertMistake, listTitles } from '../builders/mistakes';
+import { createSyncSubscriber, createSyncSubscriberWithMistake } from '../builders/subscriber';
 import { listStoredKinds } from '../builders/syncDevices';
 import { createFakeCloudStore } from '../fakes/fakeCloudStore';
 import { confirmAccountDeletion } from '../helpers/account';
-import { advanceTimers, enterText, openTab, pressButton, waitForTextRemoval } from '../helpers/app';
 import {
-  createSyncingDevice,
-  launchSettings,
+  advanceTimers,
+  enterText,
+  openTab,
+  pressButton,
+  setOnline,
+  waitForTextRemoval,
+} from '../helpers/app';
+import {
+  launchIdleAtSettings,
   launchUntilIdle,
   openSyncScreen,
   uploadRemoteMistake,
@@ -18,12 +25,6 @@ import {
 const CONFIRMATION_LABEL = 'Type DELETE to confirm';
 const PENDING_ERASURE_TEXT = /The copies in iCloud will be erased/;
 
-async function createDeviceWithMistake(options = {}) {
-  const device = await createSyncingDevice(options);
-  await insertMistake(device.database, { problemText: 'Solve for x' });
-  return device;
-}
-
 async function confirmDeletion() {
   await pressButton(/^Delete all data/);
   await enterText(CONFIRMATION_LABEL, 'DELETE');
@@ -31,9 +32,9 @@ async function confirmDeletion() {
 }
 
 async function deleteWhileOffline() {
-  const device = await createDeviceWithMistake();
-  await launchSettings(device);
-  await act(async () => device.services.connectivity.setOnline(false));
+  const device = await createSyncSubscriberWithMistake();
+  await launchIdleAtSettings(device);
+  await setOnline(device, false);
   await confirmDeletion();
   await screen.findByText(PENDING_ERASURE_TEXT);
   return device;
@@ -42,7 +43,7 @@ async function deleteWhileOffline() {
 describe('with sync off', () => {
   let device;
   beforeEach(async () => {
-    device = await createDeviceWithMistake({ destination: null, subscription: 'free' });
+    device = await createSyncSubscriberWithMistake({ destination: null, subscription: 'free' });
   });
 
   test.each([
@@ -52,7 +53,7 @@ describe('with sync off', () => {
     ['del ete', false],
     ['ＤＥＬＥＴＥ', false],
   ])('the text "%s" sets the button’s disabled state to %s', async (text, disabled) => {
-    await launchSettings(device);
+    await launchIdleAtSettings(device);
     await pressButton('Delete all data');
 
     await enterText(CONFIRMATION_LABEL, text);
@@ -61,7 +62,7 @@ describe('with sync off', () => {
   });
 
   test('empties the notebook', async () => {
-    await launchSettings(device);
+    await launchIdleAtSettings(device);
 
     await confirmDeletion();
 
@@ -75,7 +76,7 @@ describe('with sync off', () => {
     const { documentStore, temporaryFiles } = device.services;
     await documentStore.writeFile('images/photo.jpg', new Uint8Array());
     await temporaryFiles.writeFile('exports/Errata.pdf', []);
-    await launchSettings(device);
+    await launchIdleAtSettings(device);
 
     await confirmDeletion();
 
@@ -85,10 +86,8 @@ describe('with sync off', () => {
 
   test('cancels the reminders', async () => {
     const { scheduled } = device.services.notifications;
-    await device.database.runTransaction((transaction) =>
-      updateSettings(transaction, { reminderTime: '18:30' }),
-    );
-    await launchSettings(device);
+    await saveSettings(device.database, { reminderTime: '18:30' });
+    await launchIdleAtSettings(device);
     expect(scheduled.size).toBeGreaterThan(0);
 
     await confirmDeletion();
@@ -113,7 +112,7 @@ describe('with sync off', () => {
     jest
       .spyOn(device.services.documentStore, 'removeDirectory')
       .mockRejectedValue(new Error('EIO'));
-    await launchSettings(device);
+    await launchIdleAtSettings(device);
 
     await confirmDeletion();
 
@@ -125,10 +124,10 @@ describe('with sync on', () => {
   test.each(['active', 'lapsed'])(
     'erases the synced copies while the subscription is %s',
     async (subscription) => {
-      const device = await createSyncingDevice({ subscription });
+      const device = await createSyncSubscriber({ subscription });
       await uploadRemoteMistake(device.cloudStore, 'Solve for x');
       device.services.clock.advanceTime({ minutes: 1 });
-      await launchSettings(device);
+      await launchIdleAtSettings(device);
 
       await confirmDeletion();
 
@@ -149,7 +148,7 @@ describe('with sync on', () => {
     const { cloudStore, services } = await deleteWhileOffline();
     cloudStore.calls.length = 0;
 
-    await act(async () => services.connectivity.setOnline(true));
+    await setOnline({ services }, true);
     await waitForTextRemoval(PENDING_ERASURE_TEXT);
 
     expect(listStoredKinds(cloudStore)).toEqual(['erasure']);
@@ -161,7 +160,7 @@ describe('with sync on', () => {
     await uploadRemoteMistake(otherStore, 'Name the capital of Australia');
     const { database, services } = await deleteWhileOffline();
 
-    await act(async () => services.connectivity.setOnline(true));
+    await setOnline({ services }, true);
     await act(async () => services.iCloud.setAccount('icloud-2', otherStore));
     await openSyncScreen();
     await pressButton('Use this account');
@@ -173,7 +172,7 @@ describe('with sync on', () => {
 });
 
 test('leaves no pending erasure after the synced account was deleted', async () => {
-  await launchSettings(await createDeviceWithMistake({ destination: 'server' }));
+  await launchIdleAtSettings(await createSyncSubscriberWithMistake({ destination: 'server' }));
   await pressButton(/^Account/);
   await confirmAccountDeletion();
 
@@ -183,7 +182,7 @@ test('leaves no pending erasure after the synced account was deleted', async () 
 });
 
 test('discards a summary that arrives after the deletion', async () => {
-  const device = await createSyncingDevice({ destination: null });
+  const device = await createSyncSubscriber({ destination: null });
   await insertMistake(device.database, { tagNames: ['Midterm'] });
   device.server.setDelay('POST /summary', 20_000);
   await launchUntilIdle(device);

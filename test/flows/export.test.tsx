@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { updateSettings } from '../../src/database/settings';
+import { saveSettings } from '../builders/database';
 import { insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice } from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
@@ -152,9 +152,7 @@ test('an export that finishes behind the lock is shared only after unlocking', a
   const device = await createSubscriberDevice();
   const { authenticator, sharing } = device.services;
   await insertMistake(device.database);
-  await device.database.runTransaction((transaction) =>
-    updateSettings(transaction, { lockEnabled: true }),
-  );
+  await saveSettings(device.database, { lockEnabled: true });
   await launchApp(device);
   await pressButton('Export');
   const finishPrint = await startSlowExport(device);

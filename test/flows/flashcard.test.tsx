@@ -32,13 +32,13 @@ async function drawStroke() {
 describe('the answer', () => {
   const seed = { wrongAnswer: 'x = 4', correctAnswer: 'x = 5', notes: 'Subtract first' };
 
-  test('and the notes are hidden on the question side', async () => {
+  test('is hidden with the notes on the question side', async () => {
     await openCard(seed);
 
     expect(screen.queryAllByText(/x = 4|x = 5|Subtract first/)).toHaveLength(0);
   });
 
-  test('and the notes appear after Show answer', async () => {
+  test('appears with the notes after Show answer', async () => {
     await openCard(seed);
 
     await revealAnswer();
@@ -55,7 +55,7 @@ describe('the answer', () => {
   });
 });
 
-test('an edit updates the card in place, although an older mistake has become due', async () => {
+test('an edit updates the current card, although an older mistake has become due', async () => {
   const { database } = await openCard();
   await insertMistake(database, { schedule: { dueAt: '2026-03-01' } });
   await revealAnswer();

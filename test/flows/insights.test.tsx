@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { saveWeakSummary } from '../../src/database/analyses/weakSummaries';
 import { insertAnalyzedMistake } from '../builders/insights';
 import { insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice } from '../builders/subscriber';
-import { openTab, pressButton, selectChoice } from '../helpers/app';
-import { launchInsights } from '../helpers/insights';
+import { openTab, pressButton, selectChoice, setOnline } from '../helpers/app';
+import { launchAtInsights } from '../helpers/insights';
 
 const NEW_SUMMARY = 'Start with linear equations, then practice sign rules.';
 const PREVIOUS_SUMMARY = 'Revise friction first.';
@@ -30,7 +30,7 @@ async function createDeviceWithInsights(options?: Parameters<typeof createSubscr
 }
 
 test('the locked state leads a free user to the Paywall', async () => {
-  await launchInsights(await createDeviceWithInsights({ subscription: 'free' }));
+  await launchAtInsights(await createDeviceWithInsights({ subscription: 'free' }));
 
   await pressButton('Unlock Insights');
 
@@ -38,7 +38,7 @@ test('the locked state leads a free user to the Paywall', async () => {
 });
 
 test('an empty notebook shows the empty state', async () => {
-  await launchInsights(await createSubscriberDevice());
+  await launchAtInsights(await createSubscriberDevice());
 
   expect(await screen.findByText('No patterns yet')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test('an empty notebook shows the empty state', async () => {
 test('lists at most five knowledge points', async () => {
   const device = await createSubscriberDevice();
   await insertAnalyzedMistake(device.database, ['a', 'b', 'c', 'd', 'e', 'f']);
-  await launchInsights(device);
+  await launchAtInsights(device);
 
   expect(await screen.findAllByRole('button', { name: /% weak$/ })).toHaveLength(5);
 });
@@ -54,7 +54,7 @@ test('lists at most five knowledge points', async () => {
 test('starts on the tags when no mistake is analyzed', async () => {
   const device = await createSubscriberDevice();
   await insertMistake(device.database, { tagNames: ['Midterm'] });
-  await launchInsights(device);
+  await launchAtInsights(device);
 
   expect(await screen.findByLabelText('Midterm, 1 mistake, 100% weak')).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test.each([
   ['Careless, 1 mistake', 'Topics'],
   ['Math, 1 mistake', 'Topics'],
 ])('the row %j opens only its mistakes', async (rowName, choice) => {
-  await launchInsights(await createDeviceWithInsights());
+  await launchAtInsights(await createDeviceWithInsights());
   await selectChoice(choice);
 
   await pressButton(rowName);
@@ -75,7 +75,7 @@ test.each([
 });
 
 test('weakness is current after a mistake is marked mastered', async () => {
-  await launchInsights(await createDeviceWithInsights());
+  await launchAtInsights(await createDeviceWithInsights());
   await screen.findByLabelText('factoring, 1 mistake, 100% weak');
 
   await openTab('Mistakes');
@@ -89,7 +89,7 @@ test('weakness is current after a mistake is marked mastered', async () => {
 
 describe('Generate summary', () => {
   test('replaces the previous summary', async () => {
-    await launchInsights(await createDeviceWithInsights());
+    await launchAtInsights(await createDeviceWithInsights());
 
     await pressButton('Generate summary');
 
@@ -100,7 +100,7 @@ describe('Generate summary', () => {
   test('shows the date of the new summary', async () => {
     const device = await createDeviceWithInsights();
     device.services.clock.advanceTime({ days: 1 });
-    await launchInsights(device);
+    await launchAtInsights(device);
 
     await pressButton('Generate summary');
 
@@ -109,7 +109,7 @@ describe('Generate summary', () => {
 
   test('sends only the names and totals of the weak points', async () => {
     const device = await createDeviceWithInsights();
-    await launchInsights(device);
+    await launchAtInsights(device);
 
     await pressButton('Generate summary');
     await screen.findByText(NEW_SUMMARY);
@@ -128,7 +128,7 @@ describe('Generate summary', () => {
   test('is busy until the server responds', async () => {
     const device = await createDeviceWithInsights();
     device.server.setDelay('POST /summary', 10_000);
-    await launchInsights(device);
+    await launchAtInsights(device);
 
     await pressButton('Generate summary');
 
@@ -141,7 +141,7 @@ describe('Generate summary', () => {
   ])('status %d shows %j beside the previous summary', async (status, message) => {
     const device = await createDeviceWithInsights();
     device.server.failNext('POST /summary', status);
-    await launchInsights(device);
+    await launchAtInsights(device);
 
     await pressButton('Generate summary');
 
@@ -152,7 +152,7 @@ describe('Generate summary', () => {
   test('succeeds on Retry after a failure', async () => {
     const device = await createDeviceWithInsights();
     device.server.failNext('POST /summary', 500);
-    await launchInsights(device);
+    await launchAtInsights(device);
     await pressButton('Generate summary');
 
     await pressButton('Retry');
@@ -162,8 +162,8 @@ describe('Generate summary', () => {
 
   test('asks for a connection when offline', async () => {
     const device = await createDeviceWithInsights();
-    await launchInsights(device);
-    await act(async () => device.services.connectivity.setOnline(false));
+    await launchAtInsights(device);
+    await setOnline(device, false);
 
     await pressButton('Generate summary');
 
@@ -173,7 +173,7 @@ describe('Generate summary', () => {
   test('is disabled without a knowledge point or a tag', async () => {
     const device = await createSubscriberDevice();
     await insertMistake(device.database);
-    await launchInsights(device);
+    await launchAtInsights(device);
 
     expect(await screen.findByRole('button', { name: 'Generate summary' })).toBeDisabled();
   });
@@ -181,7 +181,7 @@ describe('Generate summary', () => {
 
 describe('a lapsed subscriber', () => {
   beforeEach(async () =>
-    launchInsights(await createDeviceWithInsights({ subscription: 'lapsed' })),
+    launchAtInsights(await createDeviceWithInsights({ subscription: 'lapsed' })),
   );
 
   test('still reads the summary', async () => {

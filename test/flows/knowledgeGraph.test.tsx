@@ -4,10 +4,10 @@ import type { SubscriptionState } from '../../src/domain/entitlement';
 import { insertAnalyzedMistake } from '../builders/insights';
 import { createSubscriberDevice } from '../builders/subscriber';
 import { pressButton, selectChoice } from '../helpers/app';
-import { CANVAS_CENTER, launchInsights, tapCanvas, waitForGraph } from '../helpers/insights';
+import { CANVAS_CENTER, launchAtInsights, tapCanvas, waitForGraph } from '../helpers/insights';
 
 /** Saves one mistake per subject, such as "Math problem", and opens the graph. */
-async function launchGraph(
+async function launchAtGraph(
   pointsBySubject: Record<string, string[]>,
   subscription?: SubscriptionState,
 ) {
@@ -18,12 +18,12 @@ async function launchGraph(
       problemText: `${subjectName} problem`,
     });
   }
-  await launchInsights(device);
+  await launchAtInsights(device);
   await pressButton(/^Knowledge graph/);
 }
 
 test('shows the empty state when no mistake has a knowledge point', async () => {
-  await launchGraph({ Math: [] });
+  await launchAtGraph({ Math: [] });
 
   expect(
     await screen.findByText('Analyze at least one mistake to build your graph.'),
@@ -33,7 +33,7 @@ test('shows the empty state when no mistake has a knowledge point', async () => 
 test.each(['active', 'lapsed'] as const)(
   'tapping a node lists its mistakes when the subscription is %s',
   async (subscription) => {
-    await launchGraph({ Math: ['factoring'], Physics: [] }, subscription);
+    await launchAtGraph({ Math: ['factoring'], Physics: [] }, subscription);
     await waitForGraph();
 
     await tapCanvas(CANVAS_CENTER);
@@ -44,7 +44,7 @@ test.each(['active', 'lapsed'] as const)(
 );
 
 test('tapping the background closes the list of mistakes', async () => {
-  await launchGraph({ Math: ['factoring'] });
+  await launchAtGraph({ Math: ['factoring'] });
   await waitForGraph();
   await tapCanvas(CANVAS_CENTER);
   await screen.findByText('Math problem');
@@ -55,7 +55,7 @@ test('tapping the background closes the list of mistakes', async () => {
 });
 
 test('a screen reader can activate a node', async () => {
-  await launchGraph({ Math: ['factoring'], Physics: ['friction'] });
+  await launchAtGraph({ Math: ['factoring'], Physics: ['friction'] });
   await waitForGraph();
 
   fireEvent(screen.getByLabelText('friction, 1 mistake, 100% weak'), 'accessibilityAction', {
@@ -66,7 +66,7 @@ test('a screen reader can activate a node', async () => {
 });
 
 test('the subject filter leaves only the nodes of that subject', async () => {
-  await launchGraph({ Math: ['factoring'], Physics: ['friction'] });
+  await launchAtGraph({ Math: ['factoring'], Physics: ['friction'] });
 
   await selectChoice('Physics');
   await waitForGraph();
@@ -75,7 +75,7 @@ test('the subject filter leaves only the nodes of that subject', async () => {
 });
 
 test('says so when the selected subject has no knowledge points', async () => {
-  await launchGraph({ Math: ['factoring'], Physics: [] });
+  await launchAtGraph({ Math: ['factoring'], Physics: [] });
 
   await selectChoice('Physics');
 
@@ -83,7 +83,7 @@ test('says so when the selected subject has no knowledge points', async () => {
 });
 
 test('a row of the list opens its mistakes in the selected subject', async () => {
-  await launchGraph({ Math: ['vectors'], Physics: ['vectors'] });
+  await launchAtGraph({ Math: ['vectors'], Physics: ['vectors'] });
   await pressButton('Show as list');
   await selectChoice('Physics');
 
@@ -94,7 +94,7 @@ test('a row of the list opens its mistakes in the selected subject', async () =>
 });
 
 test('says so when the graph omits knowledge points', async () => {
-  await launchGraph({ Math: Array.from({ length: 151 }, (_, index) => `topic ${index}`) });
+  await launchAtGraph({ Math: Array.from({ length: 151 }, (_, index) => `topic ${index}`) });
 
   expect(await screen.findByText('Showing the 150 largest of 151 topics')).toBeOnTheScreen();
 });

@@ -2,14 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { getSettings } from '../../src/database/settings';
-import { enterText, launchApp, pressButton, suspendApp } from '../helpers/app';
+import { enterText, launchApp, pressButton, setLifecycleState, suspendApp } from '../helpers/app';
 import {
   createProtectedDevice,
   deferAuthentication,
   launchUnlockedApp,
   LOCK_TITLE,
   PRIVATE_TEXT,
-  setLifecycleState,
 } from '../helpers/lock';
 
 let device, authenticate;
@@ -55,14 +54,22 @@ describe('at launch', () => {
     expect(screen.queryByText(PRIVATE_TEXT)).toBeNull();
   });
 
-  test('a removed device passcode turns the lock off and says so', async () => {
+  test('a removed device passcode turns the lock off', async () => {
+    authenticate.mockResolvedValue('passcodeNotSet');
+
+    await launchApp(device);
+
+    await screen.findByText(/no longer has a passcode/);
+    expect(await screen.findByText(PRIVATE_TEXT)).toBeOnTheScreen();
+    expect((await getSettings(device.database)).lockEnabled).toBe(false);
+  });
+
+  test('a removed device passcode is reported in a toast', async () => {
     authenticate.mockResolvedValue('passcodeNotSet');
 
     await launchApp(device);
 
     expect(await screen.findByText(/no longer has a passcode/)).toBeOnTheScreen();
-    expect(await screen.findByText(PRIVATE_TEXT)).toBeOnTheScreen();
-    expect((await getSettings(device.database)).lockEnabled).toBe(false);
   });
 });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveAnalysis } from '../../src/database/analyses/analyses';
 import { setMistakeDeleted } from '../../src/database/mistakes/mistakeWrites';
 import { listReviewLogs } from '../../src/database/reviews/reviewHistory';
+import { insertAnalysis } from '../builders/insights';
 import { getSchedule, insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice } from '../builders/subscriber';
 import { CANNED_ANALYSIS } from '../fakes/fakeServer';
@@ -53,7 +53,7 @@ describe('the setup', () => {
     expect(await screen.findByText(/^4 matches/)).toBeOnTheScreen();
   });
 
-  test('offers Errata Plus to a free user in place of weak points', async () => {
+  test('offers Errata Plus to a free user instead of weak points', async () => {
     expect(await screen.findByRole('button', { name: 'Unlock with Errata Plus' })).toBeEnabled();
   });
 
@@ -110,9 +110,7 @@ describe('a subscriber with an analyzed mistake', () => {
     await insertMistake(device.database, { problemText: 'Problem A' });
     const analyzedId = await insertMistake(device.database, { problemText: 'Problem B' });
     const analysis = { ...CANNED_ANALYSIS, cause: 'Swapped signs', knowledgePoints: ['factoring'] };
-    await device.database.runTransaction((transaction) =>
-      saveAnalysis(transaction, analyzedId, analysis),
-    );
+    await insertAnalysis(device.database, analyzedId, analysis);
     await launchApp(device);
     await openPracticeSetup();
     await selectChoice('factoring');

@@ -5,7 +5,14 @@ import { PurchaseError } from '../../src/services/billing/billing';
 import { createSubscriberDevice, setAccountSubscription } from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
 import { completeSignIn } from '../helpers/account';
-import { launchApp, openTab, pressButton, selectChoice, suspendApp } from '../helpers/app';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  selectChoice,
+  setOnline,
+  suspendApp,
+} from '../helpers/app';
 
 const findActiveStatus = () => screen.findByText('Active until Mar 9, 2027');
 
@@ -181,7 +188,7 @@ describe('a device without a store', () => {
       setAccountSubscription(device.server, 'active');
       await act(async () => device.server.emitEvent('entitlement:changed'));
       await findActiveStatus();
-      await act(async () => device.services.connectivity.setOnline(false));
+      await setOnline(device, false);
     });
 
     test('keeps the entitlement at an offline launch', async () => {

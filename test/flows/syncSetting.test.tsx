@@ -1,21 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { insertMistake } from '../builders/mistakes';
+import { createSyncSubscriberWithMistake } from '../builders/subscriber';
 import { readAllText } from '../builders/syncDevices';
 import { completeSignIn, findPaywall } from '../helpers/account';
 import { advanceTimers, pressButton, selectChoice, suspendApp } from '../helpers/app';
-import {
-  createSyncingDevice,
-  findSyncSwitch,
-  launchSettings,
-  openSyncScreen,
-  toggleSync,
-} from '../helpers/sync';
+import { findSyncSwitch, launchIdleAtSettings, openSyncScreen, toggleSync } from '../helpers/sync';
 
 async function launchWithMistake(options = {}) {
-  const device = await createSyncingDevice(options);
-  await insertMistake(device.database, { problemText: 'Solve for x' });
-  await launchSettings(device);
+  const device = await createSyncSubscriberWithMistake(options);
+  await launchIdleAtSettings(device);
   return device;
 }
 
@@ -85,12 +78,19 @@ test('turning sync off stops the runs', async () => {
   expect(device.cloudStore.calls).toEqual([]);
 });
 
-test('signing out of iCloud shows the message and turns sync off', async () => {
+test('signing out of iCloud shows how to sign in', async () => {
   const { services } = await launchWithMistake();
 
   await act(async () => services.iCloud.setAccount(null));
 
   expect(await screen.findByText('Sign in to iCloud in system settings')).toBeOnTheScreen();
+});
+
+test('signing out of iCloud turns sync off', async () => {
+  const { services } = await launchWithMistake();
+
+  await act(async () => services.iCloud.setAccount(null));
+
   expect(await findSyncSwitch(false)).toBeOnTheScreen();
 });
 

@@ -1,14 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { insertMistake, listTitles } from '../builders/mistakes';
-import { setAccountSubscription } from '../builders/subscriber';
+import {
+  createSyncSubscriber,
+  createSyncSubscriberWithMistake,
+  setAccountSubscription,
+} from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
 import { advanceTimers, pressButton, suspendApp } from '../helpers/app';
-import { createSyncingDevice, launchSettings, openSyncScreen } from '../helpers/sync';
+import { launchIdleAtSettings, openSyncScreen } from '../helpers/sync';
 
 test('the last sync time stays current', async () => {
-  const device = await createSyncingDevice();
-  await launchSettings(device);
+  const device = await createSyncSubscriber();
+  await launchIdleAtSettings(device);
 
   device.services.clock.advanceTime({ minutes: 2 });
   await advanceTimers(15_000);
@@ -29,27 +33,27 @@ test.each([
     ({ cloudStore }) => jest.spyOn(cloudStore, 'list').mockRejectedValue(new Error('EIO')),
   ],
 ])('the row shows the error "%s"', async (message, arrangeFailure) => {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   arrangeFailure(device);
 
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('a revoked session asks for a sign-in', async () => {
-  const device = await createSyncingDevice({ destination: 'server' });
+  const device = await createSyncSubscriber({ destination: 'server' });
   device.server.revokeSessions();
 
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
 
   expect(await screen.findByText('Sign in to keep syncing')).toBeOnTheScreen();
 });
 
 test('a revoked session asks for a sign-in when the account provided the entitlement', async () => {
-  const device = await createSyncingDevice({ destination: 'server', subscription: 'free' });
+  const device = await createSyncSubscriber({ destination: 'server', subscription: 'free' });
   setAccountSubscription(device.server, 'active');
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
 
   device.server.revokeSessions();
   await suspendApp(device, { minutes: 1 });
@@ -58,9 +62,9 @@ test('a revoked session asks for a sign-in when the account provided the entitle
 });
 
 test('a successful run clears the error', async () => {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   device.cloudStore.setFailure('storageFull');
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
   await openSyncScreen();
   await screen.findByText('Storage is full');
 
@@ -71,9 +75,9 @@ test('a successful run clears the error', async () => {
 });
 
 test('the Sync screen counts skipped files', async () => {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   device.cloudStore.files.set('v1.note.a.1.b.0', new Uint8Array());
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
 
   await openSyncScreen();
 
@@ -81,10 +85,10 @@ test('the Sync screen counts skipped files', async () => {
 });
 
 test('the Sync screen shows the progress of an upload', async () => {
-  const device = await createSyncingDevice({ destination: 'server' });
+  const device = await createSyncSubscriber({ destination: 'server' });
   await insertMistake(device.database, { notes: 'Subtract first' });
   device.server.setDelay('PUT /sync/files/:name', 10_000);
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
   await openSyncScreen();
 
   await advanceTimers(6000);
@@ -92,20 +96,27 @@ test('the Sync screen shows the progress of an upload', async () => {
   expect(screen.getByText('Uploading · 1 of 3 items')).toBeOnTheScreen();
 });
 
-test('a lapsed subscription stops sync and keeps the notebook', async () => {
-  const device = await createSyncingDevice({ subscription: 'lapsed' });
-  await insertMistake(device.database, { problemText: 'Solve for x' });
+test('a lapsed subscription stops sync', async () => {
+  const device = await createSyncSubscriberWithMistake({ subscription: 'lapsed' });
 
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
 
   expect(await screen.findByText('Sync is paused')).toBeOnTheScreen();
   expect(device.cloudStore.calls).toEqual([]);
+});
+
+test('a lapsed subscription keeps the notebook', async () => {
+  const device = await createSyncSubscriberWithMistake({ subscription: 'lapsed' });
+
+  await launchIdleAtSettings(device);
+
+  await screen.findByText('Sync is paused');
   expect(await listTitles(device.database)).toEqual(['Solve for x']);
 });
 
 test('a renewal resumes sync', async () => {
-  const device = await createSyncingDevice({ subscription: 'lapsed' });
-  await launchSettings(device);
+  const device = await createSyncSubscriber({ subscription: 'lapsed' });
+  await launchIdleAtSettings(device);
 
   device.services.billing.setEntitlement(STORE_ENTITLEMENTS.active);
   await act(async () => device.services.billing.emitUpdate());

@@ -1,15 +1,21 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setMistakeDeleted } from '../../src/database/mistakes/mistakeWrites';
 import { insertMistake } from '../builders/mistakes';
+import { createSyncSubscriber, createSyncSubscriberWithMistake } from '../builders/subscriber';
 import { readAllText, selectValues } from '../builders/syncDevices';
 import { createFakeCloudStore } from '../fakes/fakeCloudStore';
-import { advanceTimers, launchApp, pressButton, suspendApp } from '../helpers/app';
-import { setLifecycleState } from '../helpers/lock';
 import {
-  createSyncingDevice,
+  advanceTimers,
+  launchApp,
+  pressButton,
+  setLifecycleState,
+  setOnline,
+  suspendApp,
+} from '../helpers/app';
+import {
   editNotes,
-  launchSettings,
+  launchIdleAtSettings,
   launchUntilIdle,
   openSyncScreen,
   uploadRemoteMistake,
@@ -19,7 +25,7 @@ const REMOTE_TEXT = 'Name the capital of Australia';
 
 /** Launches the app, then puts a mistake in its store without an event. */
 async function launchBeforeRemoteChange() {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   const remoteStore = createFakeCloudStore();
   await uploadRemoteMistake(remoteStore, REMOTE_TEXT);
   await launchUntilIdle(device);
@@ -28,14 +34,13 @@ async function launchBeforeRemoteChange() {
 }
 
 async function launchWithMistake(options = {}) {
-  const device = await createSyncingDevice(options);
-  await insertMistake(device.database, { problemText: 'Solve for x' });
+  const device = await createSyncSubscriberWithMistake(options);
   await launchUntilIdle(device);
   return device;
 }
 
 test('syncs at launch', async () => {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   await uploadRemoteMistake(device.cloudStore, REMOTE_TEXT);
 
   await launchApp(device);
@@ -54,7 +59,7 @@ test('syncs on foreground', async () => {
 test('syncs on reconnect', async () => {
   const { services } = await launchBeforeRemoteChange();
 
-  await act(async () => services.connectivity.setOnline(true));
+  await setOnline({ services }, true);
 
   expect(await screen.findByText(REMOTE_TEXT)).toBeOnTheScreen();
 });
@@ -81,9 +86,9 @@ test('a burst of sync:changed events starts one run', async () => {
 });
 
 test('Sync now makes one list call when nothing has changed', async () => {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   await insertMistake(device.database);
-  await launchSettings(device);
+  await launchIdleAtSettings(device);
   await openSyncScreen();
   device.cloudStore.calls.length = 0;
 
@@ -125,7 +130,7 @@ test('uploads a deletion after its undo period', async () => {
 });
 
 test('retries a minute after the store was unavailable', async () => {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   await uploadRemoteMistake(device.cloudStore, REMOTE_TEXT);
   device.cloudStore.setFailure('unavailable');
   await launchUntilIdle(device);
@@ -146,7 +151,7 @@ test('makes no store call while sync is off', async () => {
 });
 
 test('a launch with sync off removes the text of a mistake deleted 31 days ago', async () => {
-  const device = await createSyncingDevice({ destination: null });
+  const device = await createSyncSubscriber({ destination: null });
   const id = await insertMistake(device.database);
   await device.database.runTransaction((transaction) =>
     setMistakeDeleted(transaction, { id, deleted: true }),

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getMistake } from '../../src/database/mistakes/mistakeDetails';
 import { insertMistake } from '../builders/mistakes';
+import { createSyncSubscriber } from '../builders/subscriber';
 import {
   createSyncDevice,
   editMistake,
@@ -9,11 +10,11 @@ import {
   writeImageFiles,
 } from '../builders/syncDevices';
 import { advanceTimers, enterText, pressButton, waitForTextRemoval } from '../helpers/app';
-import { createSyncingDevice, launchUntilIdle, uploadRemoteMistake } from '../helpers/sync';
+import { launchUntilIdle, uploadRemoteMistake } from '../helpers/sync';
 
 /** Types notes in the editor, then receives `remoteChanges` to the same mistake. */
 async function receiveEditWhileEditing(remoteChanges) {
-  const device = await createSyncingDevice();
+  const device = await createSyncSubscriber();
   const { remoteDevice, mistakeId } = await uploadRemoteMistake(device.cloudStore, 'Solve for x');
   await launchUntilIdle(device);
   await pressButton(/Solve for x/);
@@ -47,7 +48,7 @@ test('saving the draft keeps a field that arrived while the editor was open', as
 });
 
 test('a mistake that arrives before its image shows a placeholder, then the image', async () => {
-  const { cloudStore, ...device } = await createSyncingDevice();
+  const { cloudStore, ...device } = await createSyncSubscriber();
   const remoteDevice = await createSyncDevice(cloudStore, 1);
   const image = await writeImageFiles(remoteDevice, 'JPEG');
   await insertMistake(remoteDevice.database, { problemText: 'Solve for x', image });

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import type { Duration } from 'date-fns';
 
 import App from '../../App';
+import type { LifecycleState } from '../../src/services/appLifecycle/appLifecycle';
 import type { TestDevice } from '../builders/device';
 
 /** Launches the whole app on fake timers, which queries advance, and waits for its first screen. */
@@ -31,12 +32,20 @@ export function waitForTextRemoval(text: string | RegExp) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
+export async function setOnline({ services }: Pick<TestDevice, 'services'>, isOnline: boolean) {
+  await act(async () => services.connectivity.setOnline(isOnline));
+}
+
+export async function setLifecycleState({ services }: TestDevice, state: LifecycleState) {
+  await act(async () => services.appLifecycle.setState(state));
+}
+
 /** Sends the app to the background for `duration`, then returns to it. */
-export async function suspendApp({ services }: TestDevice, duration: Duration) {
-  await act(async () => services.appLifecycle.setState('inactive'));
-  await act(async () => services.appLifecycle.setState('background'));
-  services.clock.advanceTime(duration);
-  await act(async () => services.appLifecycle.setState('active'));
+export async function suspendApp(device: TestDevice, duration: Duration) {
+  await setLifecycleState(device, 'inactive');
+  await setLifecycleState(device, 'background');
+  device.services.clock.advanceTime(duration);
+  await setLifecycleState(device, 'active');
 }
 
 export function advanceTimers(durationMs: number) {

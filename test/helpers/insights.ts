@@ -8,7 +8,7 @@ import { launchApp, openTab } from './app';
 
 export const CANVAS_CENTER = { x: 200, y: 300 };
 
-export async function launchInsights(device: TestDevice) {
+export async function launchAtInsights(device: TestDevice) {
   await launchApp(device);
   await openTab('Insights');
 }

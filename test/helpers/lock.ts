@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { updateSettings } from '../../src/database/settings';
-import type { LifecycleState } from '../../src/services/appLifecycle/appLifecycle';
 import type { AuthenticationResult } from '../../src/services/authenticator/authenticator';
+import { saveSettings } from '../builders/database';
 import { createTestDevice, type TestDevice } from '../builders/device';
 import { insertMistake } from '../builders/mistakes';
 import { launchApp } from './app';
@@ -14,9 +13,7 @@ export const PRIVATE_TEXT = 'Name the capital of Australia';
 export async function createProtectedDevice() {
   const device = await createTestDevice();
   await insertMistake(device.database, { problemText: PRIVATE_TEXT });
-  await device.database.runTransaction((transaction) =>
-    updateSettings(transaction, { lockEnabled: true }),
-  );
+  await saveSettings(device.database, { lockEnabled: true });
   return device;
 }
 
@@ -34,8 +31,4 @@ export function deferAuthentication({ services }: TestDevice) {
     new Promise((resolve) => (resolvePrompt = resolve)),
   );
   return (result: AuthenticationResult) => act(async () => resolvePrompt(result));
-}
-
-export async function setLifecycleState({ services }: TestDevice, state: LifecycleState) {
-  await act(async () => services.appLifecycle.setState(state));
 }

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { enableSync } from '../../src/app/sync/syncSettings';
-import type { SyncDestination } from '../../src/domain/syncTarget';
 import { insertMistake } from '../builders/mistakes';
-import { createSubscriberDevice } from '../builders/subscriber';
 import { createSyncDevice, syncInOrder } from '../builders/syncDevices';
-import { createFakeCloudStore, type FakeCloudStore } from '../fakes/fakeCloudStore';
-import { createFakeICloud, ICLOUD_ACCOUNT_ID } from '../fakes/fakeICloud';
-import { addSyncRoutes } from '../fakes/fakeSyncRoutes';
+import type { FakeCloudStore } from '../fakes/fakeCloudStore';
 import {
   advanceTimers,
   enterText,
@@ -17,29 +12,6 @@ import {
   pressControl,
   waitForTextRemoval,
 } from './app';
-
-type SyncingDeviceOptions = Parameters<typeof createSubscriberDevice>[0] & {
-  /** Null leaves sync off. */
-  destination?: SyncDestination | null;
-  /** The store of the device's iCloud account. */
-  cloudStore?: FakeCloudStore;
-};
-
-/** Creates a subscriber's device for `launchApp`. By default it syncs through iCloud. */
-export async function createSyncingDevice({
-  destination = 'iCloud',
-  cloudStore = createFakeCloudStore(),
-  ...options
-}: SyncingDeviceOptions = {}) {
-  const device = await createSubscriberDevice({ iCloud: createFakeICloud(cloudStore), ...options });
-  if (destination) {
-    const accountId = destination === 'iCloud' ? ICLOUD_ACCOUNT_ID : device.server.account.id;
-    await device.database.runTransaction((transaction) =>
-      enableSync(transaction, { destination, accountId }),
-    );
-  }
-  return { ...device, cloudStore, serverFiles: addSyncRoutes(device.server) };
-}
 
 /** Adds a mistake to `cloudStore` from a second device, which runs the engine without the app. */
 export async function uploadRemoteMistake(cloudStore: FakeCloudStore, problemText: string) {
@@ -55,7 +27,7 @@ export async function launchUntilIdle(device) {
   await advanceTimers(5000);
 }
 
-export async function launchSettings(device) {
+export async function launchIdleAtSettings(device) {
   await launchUntilIdle(device);
   await openTab('Settings');
 }

@@ -1,7 +1,7 @@
+import { saveSettings } from '../../../test/builders/database';
 import { createTestDevice } from '../../../test/builders/device';
 import { insertMistake, insertRating } from '../../../test/builders/mistakes';
 import { setMistakeDeleted } from '../../database/mistakes/mistakeWrites';
-import { updateSettings } from '../../database/settings';
 import { startReminderScheduler } from './reminderScheduler';
 
 // The clock starts on Monday, 2026-03-09, at 10:00.
@@ -20,7 +20,7 @@ const waitForRebuild = () => jest.advanceTimersByTimeAsync(1000);
 const listBodies = () => [...notifications.scheduled.values()].map(({ body }) => body);
 
 function setReminderTime(reminderTime) {
-  return database.runTransaction((transaction) => updateSettings(transaction, { reminderTime }));
+  return saveSettings(database, { reminderTime });
 }
 
 async function insertScheduledMistake(schedule?) {

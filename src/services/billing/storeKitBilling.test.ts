@@ -21,11 +21,18 @@ test('returns the localized price of each plan', async () => {
   });
 });
 
-test('purchases the product of the plan and returns its entitlement', async () => {
+test('purchases the product of the plan', async () => {
+  const storeKit = buildStoreKit();
+
+  await createStoreKitBilling(storeKit).purchase('monthly');
+
+  expect(storeKit.purchase).toHaveBeenCalledWith('errata.plus.monthly');
+});
+
+test('returns the entitlement after a purchase', async () => {
   const storeKit = buildStoreKit();
 
   expect(await createStoreKitBilling(storeKit).purchase('monthly')).toEqual(ENTITLEMENT);
-  expect(storeKit.purchase).toHaveBeenCalledWith('errata.plus.monthly');
 });
 
 test.each(['canceled', 'pending'])('rejects a %s purchase with that reason', async (reason) => {
@@ -58,10 +65,15 @@ test('subscribes to transaction updates', () => {
   expect(storeKit.addListener).toHaveBeenCalledWith('onTransactionUpdate', listener);
 });
 
-test('has no store and no entitlement without the native module', async () => {
+test('has no store without the native module', async () => {
   const billing = createStoreKitBilling(null);
 
   expect(billing.hasStore).toBe(false);
+});
+
+test('has no entitlement without the native module', async () => {
+  const billing = createStoreKitBilling(null);
+
   expect(await billing.getStatus()).toEqual({
     isActive: false,
     expiresAt: null,
