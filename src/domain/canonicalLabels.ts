@@ -1,4 +1,4 @@
-export type LabelRecord = {
+type LabelRecord = {
   id: string;
   normalizedName: string;
   deleted: boolean;

@@ -7,7 +7,7 @@ export type ImageFile = Size & { uri: string };
 export type StoredImage = { id: string; size: Size | null };
 
 export const IMAGE_VARIANTS = ['full', 'thumbnail'] as const;
-export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
+type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 
 export const MAX_LONG_EDGE_PIXELS: Record<ImageVariant, number> = { full: 2000, thumbnail: 480 };
 

@@ -1,4 +1,4 @@
-export type Emitter<Value> = {
+type Emitter<Value> = {
   emit(value: Value): void;
   /** Returns a function that unsubscribes `listener`. */
   subscribe(listener: (value: Value) => void): () => void;

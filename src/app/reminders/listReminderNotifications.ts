@@ -2,9 +2,9 @@ import type { Reader } from '../../database/database';
 import { getDueForecast, getEarliestDueDate } from '../../database/reviews/reviewQueue';
 import { getSettings } from '../../database/settings';
 import { toLocalDate } from '../../domain/dates';
-import { planReminders, type Reminder, REMINDER_WINDOW_DAYS } from '../../domain/reminders';
 import { formatCount } from '../../lib/format';
 import type { ScheduledNotification } from '../../services/notifications/notifications';
+import { planReminders, type Reminder, REMINDER_WINDOW_DAYS } from './planReminders';
 
 /** Lists the notifications that should be scheduled, from the first day with a due mistake. */
 export async function listReminderNotifications(

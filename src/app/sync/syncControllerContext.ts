@@ -2,4 +2,4 @@ import { createRequiredContext } from '../../lib/createRequiredContext';
 import type { SyncController } from './syncController';
 
 export const [SyncControllerProvider, useSyncController] =
-  createRequiredContext<SyncController>('SyncController');
+  createRequiredContext<SyncController>('syncController');

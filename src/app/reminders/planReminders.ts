@@ -1,5 +1,5 @@
-import type { LocalDate } from './dates';
-import { type LocalTime, parseLocalTime } from './localTime';
+import type { LocalDate } from '../../domain/dates';
+import { type LocalTime, parseLocalTime } from '../../domain/localTime';
 
 /** Below the limit of pending notifications, which is 64 on iOS and 50 on Android. */
 export const REMINDER_WINDOW_DAYS = 30;

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
-import { listConsecutiveDates } from './dates';
-import { planReminders } from './reminders';
+import { listConsecutiveDates } from '../../domain/dates';
+import { planReminders } from './planReminders';
 
 declare function setTimeZone(timeZone: string): void;
 
