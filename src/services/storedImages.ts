@@ -10,6 +10,14 @@ import type { Services } from './services';
 
 type ImageServices = Pick<Services, 'documentStore' | 'imageProcessor'>;
 
+export function getStoredImageFile(
+  documentStore: DocumentStore,
+  imageId: string,
+  size: Size,
+): ImageFile {
+  return { uri: documentStore.getUri(getImagePath(imageId, 'full')), ...size };
+}
+
 /** Copies `file` into the documents directory, with a thumbnail. */
 export async function storeImage(
   services: ImageServices,
@@ -26,7 +34,7 @@ export async function storeThumbnail(
   imageId: string,
   size: Size,
 ): Promise<void> {
-  const image = { ...size, uri: documentStore.getUri(getImagePath(imageId, 'full')) };
+  const image = getStoredImageFile(documentStore, imageId, size);
   const thumbnail = await imageProcessor.resizeImage(image, MAX_LONG_EDGE_PIXELS.thumbnail);
   try {
     await documentStore.importFile(thumbnail.uri, getImagePath(imageId, 'thumbnail'));

@@ -7,14 +7,6 @@ export const PROBLEM_PHOTO = { id: 'problem-photo', size: { width: 2000, height:
 export const ANSWER_PHOTO = { id: 'answer-photo', size: { width: 1000, height: 2000 } };
 export const UNSYNCED_PHOTO = { id: 'unsynced-photo', size: null };
 
-export const ANALYSIS = {
-  cause: 'The sign of 7 was kept.',
-  solutionSteps: ['Subtract 7.', 'Divide by 3.'],
-  knowledgePoints: ['linear equations'],
-  suggestion: 'Substitute the result.',
-  model: 'test',
-};
-
 /** Exports every mistake as a PDF notebook with images, unless `request` says otherwise. */
 export function runExport(
   { database, services }: TestDevice,

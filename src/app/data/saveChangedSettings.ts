@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database';
 import { getSettings, updateSettings } from '../../database/settings';
 import type { Settings } from '../../domain/settings';
+import { isJsonEqual } from '../../lib/isJsonEqual';
 
 /**
  * Saves the result of a background refresh. It commits nothing when no value differs, because every
@@ -11,7 +12,7 @@ export async function saveChangedSettings(
   getChanges: (settings: Settings) => Partial<Settings>,
 ): Promise<void> {
   const settings = await getSettings(database);
-  if (JSON.stringify({ ...settings, ...getChanges(settings) }) === JSON.stringify(settings)) return;
+  if (isJsonEqual({ ...settings, ...getChanges(settings) }, settings)) return;
 
   await database.runTransaction(async (transaction) =>
     updateSettings(transaction, getChanges(await getSettings(transaction))),

@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-
 import { getEntitlement } from '../../domain/entitlement';
+import { formatFullDate } from '../../lib/format';
 import { useServices } from '../core/servicesContext';
 import { useSettings } from '../data/useSettings';
 
@@ -10,7 +9,7 @@ export function useSubscriptionDescription(): string {
   const { isActive, expiresAt } = getEntitlement(useSettings(), now);
   if (expiresAt === null) return 'Not subscribed';
 
-  const expiryDate = format(expiresAt, 'MMM d, yyyy');
+  const expiryDate = formatFullDate(expiresAt);
   if (expiresAt > now) return isActive ? `Active until ${expiryDate}` : 'Not active';
   return isActive ? 'Active while your payment is retried' : `Ended on ${expiryDate}`;
 }

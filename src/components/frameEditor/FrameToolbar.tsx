@@ -10,6 +10,7 @@ import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Point } from '../../domain/geometry';
 import { spacing } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
 import Row from '../layout/Row';
@@ -18,7 +19,6 @@ import {
   type FrameChange,
   type FrameLayout,
   moveFrameByStep,
-  type Point,
   resizeFrameByStep,
 } from './frameEditing';
 

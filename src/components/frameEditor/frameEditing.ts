@@ -5,12 +5,11 @@ import {
   getBottom,
   getRight,
   intersectFrames,
+  type Point,
   type Size,
 } from '../../domain/geometry';
 
 // Frames, points and offsets are in fractions (0 to 1) of the photo. Constants are in screen points.
-
-export type Point = { x: number; y: number };
 
 /** `index` is the number of existing frames when the frame is new. */
 export type FrameChange = { index: number; frame: Frame };

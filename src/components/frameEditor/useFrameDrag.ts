@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
+import type { Point } from '../../domain/geometry';
 import { spacing } from '../../styles/theme';
-import { applyDrag, type FrameChange, type FrameLayout, type Point } from './frameEditing';
+import { applyDrag, type FrameChange, type FrameLayout } from './frameEditing';
 
 /** The gesture's view extends this far beyond the photo, so that a handle on its edge can be grabbed. */
 export const TOUCH_MARGIN = spacing.xl;

@@ -1,6 +1,8 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated';
 
+import type { Point } from '../../domain/geometry';
+
 /** Maps a content point `p` to the view point `p * scale + (x, y)`. */
 export type Viewport = { x: number; y: number; scale: number };
 
@@ -43,11 +45,7 @@ export function usePanZoom({
 }
 
 /** Returns the viewport at `scale` that keeps the content under `point` in position. */
-export function zoomAboutPoint(
-  viewport: Viewport,
-  point: { x: number; y: number },
-  scale: number,
-): Viewport {
+export function zoomAboutPoint(viewport: Viewport, point: Point, scale: number): Viewport {
   'worklet';
   const ratio = scale / viewport.scale;
   return {

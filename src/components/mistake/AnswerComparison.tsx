@@ -11,7 +11,7 @@ import AnswerTile from './AnswerTile';
 
 const MAX_SIDE_BY_SIDE_LENGTH = 40;
 
-/** The wrong answer beside the correct one, or above it when either is long. Null without both. */
+/** The wrong answer beside the correct one, or above it when either is long. Null with neither. */
 export default function AnswerComparison({ mistake }: { mistake: Mistake }): ReactElement | null {
   const isLargeText = useIsLargeText();
   const { wrongAnswer, correctAnswer, answerImage } = mistake;

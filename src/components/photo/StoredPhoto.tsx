@@ -3,7 +3,8 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../app/core/servicesContext';
-import { getImagePath, type StoredImage } from '../../domain/images';
+import type { StoredImage } from '../../domain/images';
+import { getStoredImageFile } from '../../services/storedImages';
 import Touchable from '../controls/Touchable';
 import Notice from '../states/Notice';
 import MaskedPhoto, { type MaskedPhotoProps } from './MaskedPhoto';
@@ -17,10 +18,11 @@ export default function StoredPhoto({
 }: StoredPhotoProps): ReactElement {
   const navigation = useNavigation();
   const { documentStore } = useServices();
-  if (!size)
+  if (!size) {
     return <Notice icon={CloudDownload} tone="neutral" message="This photo hasn’t synced yet." />;
+  }
 
-  const image = { uri: documentStore.getUri(getImagePath(id, 'full')), ...size };
+  const image = getStoredImageFile(documentStore, id, size);
   return (
     <Touchable
       aria-label={props.label}

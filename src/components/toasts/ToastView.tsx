@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { dismissToast, type Toast } from '../../app/toasts/toastStore';
@@ -7,6 +6,7 @@ import { UNDO_PERIOD_MS } from '../../domain/mistake';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { durations, radii, sizes, spacing } from '../../styles/theme';
 import TextButton from '../controls/TextButton';
+import { useAnnouncement } from '../states/useAnnouncement';
 import Text from '../Text';
 
 export default function ToastView({
@@ -16,8 +16,8 @@ export default function ToastView({
 }): ReactElement {
   const styles = useStyles();
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(() => dismissToast(id), UNDO_PERIOD_MS);
     return () => clearTimeout(timeout);
   }, [id, message]);

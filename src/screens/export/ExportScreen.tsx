@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { useDatabaseQuery } from '../../app/data/useDatabaseQuery';
+import { useHasMistakes } from '../../app/notebook/useHasMistakes';
 import Screen from '../../components/layout/Screen';
 import ScreenBody from '../../components/layout/ScreenBody';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import EmptyState from '../../components/states/EmptyState';
 import QueryContent from '../../components/states/QueryContent';
-import { hasMistakes } from '../../database/mistakes/mistakeList';
 import ExportForm from './components/ExportForm';
 
 export default function ExportScreen(): ReactElement {
-  const hasMistakesQuery = useDatabaseQuery(['hasMistakes'], hasMistakes);
+  const hasMistakesQuery = useHasMistakes();
 
   return (
     <Screen>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
-import { useDatabaseQuery } from '../../app/data/useDatabaseQuery';
+import { useHasMistakes } from '../../app/notebook/useHasMistakes';
 import CaptureButton from '../../components/capture/CaptureButton';
 import IconButton from '../../components/controls/IconButton';
 import Screen from '../../components/layout/Screen';
@@ -10,13 +10,12 @@ import ScreenBody from '../../components/layout/ScreenBody';
 import TabHeader from '../../components/layout/TabHeader';
 import EmptyState from '../../components/states/EmptyState';
 import QueryContent from '../../components/states/QueryContent';
-import { hasMistakes } from '../../database/mistakes/mistakeList';
 import ExportButton from './components/ExportButton';
 import MistakeBrowser from './components/MistakeBrowser';
 
 export default function MistakesScreen(): ReactElement {
   const navigation = useNavigation();
-  const hasMistakesQuery = useDatabaseQuery(['hasMistakes'], hasMistakes);
+  const hasMistakesQuery = useHasMistakes();
 
   return (
     <Screen>

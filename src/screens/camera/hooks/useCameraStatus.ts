@@ -25,8 +25,9 @@ export function useCameraStatus(): CameraStatus {
   }, [camera]);
 
   useForegroundListener(() => {
-    if (isPermitted === false)
+    if (isPermitted === false) {
       camera.hasPermission().then(setIsPermitted, crashReporter.reportError);
+    }
   });
 
   // The viewfinder unmounts when the screen loses focus, and has to start again.

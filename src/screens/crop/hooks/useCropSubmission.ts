@@ -37,10 +37,12 @@ export function useCropSubmission(field: PhotoField | undefined): CropSubmission
     crops: PhotoCrop[],
   ): Promise<RootStackParamList['EditMistake']> {
     const [crop] = crops;
-    if (crop && field === 'image')
+    if (crop && field === 'image') {
       return { photoEdit: { field, problem: await createProblem(crop) } };
-    if (crop && field === 'answerImage')
+    }
+    if (crop && field === 'answerImage') {
       return { photoEdit: { field, photo: await createPhoto(crop) } };
+    }
     return { problems: await Promise.all(crops.map(createProblem)) };
   }
 

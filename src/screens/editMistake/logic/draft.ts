@@ -10,7 +10,7 @@ import {
   remapMasks,
 } from '../../../domain/capture';
 import type { Frame } from '../../../domain/geometry';
-import { getImagePath, type StoredImage } from '../../../domain/images';
+import type { StoredImage } from '../../../domain/images';
 import { UNSORTED_SUBJECT } from '../../../domain/labels';
 import {
   ERROR_TYPES,
@@ -19,11 +19,13 @@ import {
   type Mistake,
 } from '../../../domain/mistake';
 import { countCharacters } from '../../../domain/text';
-import { formatCount } from '../../../lib/format';
+import { formatCount, formatNumber } from '../../../lib/format';
+import { isJsonEqual } from '../../../lib/isJsonEqual';
 import type { DocumentStore } from '../../../services/documentStore/documentStore';
+import { getStoredImageFile } from '../../../services/storedImages';
 
 /** `unsynced` is a stored photo whose file has not reached this device yet. */
-export type DraftPhoto = CroppedPhoto | 'unsynced' | null;
+type DraftPhoto = CroppedPhoto | 'unsynced' | null;
 
 /** SQLite ends a string at U+0000, which text copied from a PDF can contain. */
 function removeNullCharacters(text: string): string {
@@ -39,7 +41,7 @@ function createTextSchema(maxLength: number): z.ZodString {
       const excessLength = countCharacters(text) - maxLength;
       if (excessLength <= 0) return;
       context.addIssue(
-        `Use ${formatCount(maxLength, 'character')} or fewer (${excessLength.toLocaleString('en-US')} too many)`,
+        `Use ${formatCount(maxLength, 'character')} or fewer (${formatNumber(excessLength)} too many)`,
       );
     });
 }
@@ -123,7 +125,7 @@ export function removePhoto(draft: Draft, field: PhotoField): Draft {
 /** Returns the fields of `draft` that differ from `initialDraft`. */
 export function getChangedFields(initialDraft: Draft, draft: Draft): Partial<Draft> {
   const changedEntries = Object.entries(draft).filter(
-    ([name, value]) => !isEqual(value, initialDraft[name as keyof Draft]),
+    ([name, value]) => !isJsonEqual(value, initialDraft[name as keyof Draft]),
   );
   const changes = Object.fromEntries(changedEntries);
   // Masks that were synced for the previous photo must not end up on the new one.
@@ -150,7 +152,7 @@ function selectMasks({ image, imageMasks, recognition }: Draft, problem: Capture
   const nextCrop = problem.photo.crop;
   const isSameSource =
     image !== null && image !== 'unsynced' && image.crop.source.uri === nextCrop.source.uri;
-  const areMasksEdited = !isEqual(imageMasks, recognition?.masks);
+  const areMasksEdited = !isJsonEqual(imageMasks, recognition?.masks);
   return isSameSource && areMasksEdited
     ? remapMasks(imageMasks, image.crop, nextCrop)
     : problem.recognition.masks;
@@ -158,11 +160,6 @@ function selectMasks({ image, imageMasks, recognition }: Draft, problem: Capture
 
 function toDraftPhoto({ id, size }: StoredImage, documentStore: DocumentStore): DraftPhoto {
   if (!size) return 'unsynced';
-  const file = { uri: documentStore.getUri(getImagePath(id, 'full')), ...size };
+  const file = getStoredImageFile(documentStore, id, size);
   return { file, crop: createFullCrop(file) };
-}
-
-/** Compares by value, because the form clones its values. */
-function isEqual(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }

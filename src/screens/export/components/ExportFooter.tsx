@@ -31,8 +31,9 @@ export default function ExportFooter({ request }: { request: ExportRequest }): R
 
   function renderNotice(counts: ExportCounts): ReactElement | null {
     const refusalMessage = getRefusalMessage(request, counts);
-    if (refusalMessage)
+    if (refusalMessage) {
       return <Notice icon={TriangleAlert} tone="warning" message={refusalMessage} />;
+    }
     if (hasFailed) return <Notice icon={CircleAlert} tone="negative" message={FAILURE_MESSAGE} />;
     if (!request.includesImages || counts.unsyncedPhotoCount === 0) return null;
 

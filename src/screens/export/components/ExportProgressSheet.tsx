@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Button from '../../../components/controls/Button';
 import ProgressBar from '../../../components/ProgressBar';
 import Sheet, { type SheetVisibilityProps } from '../../../components/sheets/Sheet';
-import { formatCount } from '../../../lib/format';
+import { formatCount, formatNumber } from '../../../lib/format';
 
 type ExportProgressSheetProps = SheetVisibilityProps & {
   completedCount: number;
@@ -17,7 +17,7 @@ export default function ExportProgressSheet({
 }: ExportProgressSheetProps): ReactElement {
   const message =
     completedCount < totalCount
-      ? `${completedCount.toLocaleString('en-US')} of ${formatCount(totalCount, 'mistake')}`
+      ? `${formatNumber(completedCount)} of ${formatCount(totalCount, 'mistake')}`
       : 'Finishing the file…';
 
   return (

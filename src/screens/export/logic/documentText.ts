@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { ERROR_TYPE_NAMES, STATUS_NAMES } from '../../../domain/mistake';
-import { formatCount } from '../../../lib/format';
+import { formatCount, formatFullDate } from '../../../lib/format';
 import type { Entry } from './entries';
 import type { ExportJob } from './exportJob';
 
@@ -28,11 +27,8 @@ export function describeSchedule({ createdAt, schedule }: Entry): string {
   const parts = [`Added ${formatFullDate(createdAt)}`, STATUS_NAMES[schedule.status]];
   if (schedule.repetitions > 0) parts.push(formatCount(schedule.repetitions, 'review'));
   if (schedule.lapses > 0) parts.push(`Forgot ${formatCount(schedule.lapses, 'time')}`);
-  if (!schedule.isMarkedMastered)
+  if (!schedule.isMarkedMastered) {
     parts.push(`Next review ${formatFullDate(parseISO(schedule.dueAt))}`);
+  }
   return parts.join(' · ');
-}
-
-function formatFullDate(instant: Date | number): string {
-  return format(instant, 'MMM d, yyyy');
 }

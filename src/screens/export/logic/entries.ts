@@ -3,6 +3,7 @@ import { getMistakes } from '../../../database/mistakes/mistakeDetails';
 import type { Analysis } from '../../../domain/analysis';
 import type { StoredImage } from '../../../domain/images';
 import type { Mistake } from '../../../domain/mistake';
+import { splitIntoChunks } from '../../../lib/chunks';
 import type { ExportJob } from './exportJob';
 
 const PAGE_SIZE = 25;
@@ -27,8 +28,7 @@ export function getEntryPart(
 export async function* readEntries(job: ExportJob): AsyncGenerator<Entry> {
   let number = 0;
 
-  for (let offset = 0; offset < job.mistakeIds.length; offset += PAGE_SIZE) {
-    const ids = job.mistakeIds.slice(offset, offset + PAGE_SIZE);
+  for (const ids of splitIntoChunks(job.mistakeIds, PAGE_SIZE)) {
     const analysesById = await getAnalyses(job.reader, ids);
 
     for (const mistake of await getMistakes(job.reader, ids)) {

@@ -1,6 +1,7 @@
 import type { Reader } from '../../../database/database';
 import { listExportIds } from '../../../database/mistakes/mistakeExport';
 import { type LocalDate, toLocalDate } from '../../../domain/dates';
+import { yieldToEventLoop } from '../../../lib/chunks';
 import type { Services } from '../../../services/services';
 import type { ExportRequest } from './exportRequest';
 
@@ -36,7 +37,7 @@ export async function createExportJob(
     today: toLocalDate(context.services.clock.now()),
     async yieldToUi() {
       if (performance.now() - sliceStart >= TIME_SLICE_MS) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         sliceStart = performance.now();
       }
       if (context.signal.aborted) throw new Error('signal was aborted');

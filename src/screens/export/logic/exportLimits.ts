@@ -23,8 +23,9 @@ export function getRefusalMessage(
 ): string | null {
   const { fileType, maxMistakeCount, maxPhotoCount } = LIMITS[format];
 
-  if (mistakeCount === 0)
+  if (mistakeCount === 0) {
     return 'No mistakes match. Choose a wider scope or include mastered ones.';
+  }
   if (mistakeCount > maxMistakeCount) {
     return `A ${fileType} holds up to ${formatCount(maxMistakeCount, 'mistake')}. Choose a narrower scope or export Markdown.`;
   }

@@ -30,12 +30,12 @@ export function createNodeShape(point: WeakPoint, maxMistakeCount: number): Node
   return {
     point,
     radius: MIN_RADIUS + fraction * (MAX_RADIUS - MIN_RADIUS),
-    label: createLabel(convertFormulasToPlainText(point.name)),
+    label: createNodeLabel(convertFormulasToPlainText(point.name)),
   };
 }
 
 /** Estimates the label's size. The view truncates text that exceeds it, so labels cannot overlap. */
-function createLabel(text: string): NodeLabel {
+function createNodeLabel(text: string): NodeLabel {
   const { fontSize, lineHeight } = typography.caption;
   const widthInEms = [...text].reduce(
     (sum, character) => sum + (WIDE_CHARACTER_PATTERN.test(character) ? 1 : NARROW_CHARACTER_EM),

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useLabels } from '../../../app/notebook/useLabels';
-import { ERROR_TYPE_NAMES, ERROR_TYPES, type MistakeFilter } from '../../../domain/mistake';
+import { ERROR_TYPE_CHOICES } from '../../../components/mistake/errorTypeChoices';
+import type { MistakeFilter } from '../../../domain/mistake';
 import FilterField from './FilterField';
 import WeakPointField from './WeakPointField';
-
-const ERROR_TYPE_CHOICES = ERROR_TYPES.map((id) => ({ id, name: ERROR_TYPE_NAMES[id] }));
 
 type PracticeFilterFieldsProps = { filter: MistakeFilter; onChange(filter: MistakeFilter): void };
 

@@ -7,6 +7,7 @@ import Row from '../../../components/layout/Row';
 import Mascot from '../../../components/mascot/Mascot';
 import Text from '../../../components/Text';
 import type { CountedLabel } from '../../../database/labels/labelQueries';
+import { formatNumber } from '../../../lib/format';
 import { lightColors, radii, spacing } from '../../../styles/theme';
 import { ColorsOverrideContext } from '../../../styles/useColors';
 import { useIsLargeText } from '../../../styles/useIsLargeText';
@@ -28,7 +29,7 @@ export default function DueCard({ dueSubjects, selectedSubject }: DueCardProps):
         <Row>
           <View accessible style={styles.counts}>
             <Text variant="display" color="onAccent" maxFontSizeMultiplier={1.2}>
-              {dueCount.toLocaleString('en-US')}
+              {formatNumber(dueCount)}
             </Text>
             <Text variant="headline" color="onAccent">
               due today

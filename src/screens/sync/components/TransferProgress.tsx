@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
-import { formatCount } from '../../../lib/format';
+import { formatCount, formatNumber } from '../../../lib/format';
 import { spacing } from '../../../styles/theme';
 import type { SyncProgress } from '../../../sync/syncContext';
 
@@ -24,7 +24,7 @@ export default function TransferProgress({
     <View style={styles.progress}>
       <ProgressBar label={label} fraction={completedCount / totalCount} />
       <Text variant="caption" color="secondaryLabel" align="center">
-        {label} · {completedCount.toLocaleString('en-US')} of {formatCount(totalCount, 'item')}
+        {label} · {formatNumber(completedCount)} of {formatCount(totalCount, 'item')}
       </Text>
     </View>
   );

@@ -2,16 +2,15 @@ import { strFromU8, unzipSync } from 'fflate';
 import { marked } from 'marked';
 
 import { createTestDevice } from '../../../../../test/builders/device';
+import { insertAnalysis } from '../../../../../test/builders/insights';
 import { insertMistake } from '../../../../../test/builders/mistakes';
 import {
-  ANALYSIS,
   ANSWER_PHOTO,
   extractText,
   PROBLEM_PHOTO,
   runExport,
   UNSYNCED_PHOTO,
 } from '../../../../../test/helpers/export';
-import { saveAnalysis } from '../../../../database/analyses/analyses';
 
 const DOCUMENT_PATH = 'Errata Math 2026-03-09.md';
 
@@ -35,7 +34,7 @@ test('has every field and the analysis', async () => {
     correctAnswer: 'x = 5',
     notes: '移项要变号',
   });
-  await device.database.runTransaction((transaction) => saveAnalysis(transaction, id, ANALYSIS));
+  await insertAnalysis(device.database, id);
 
   expect((await exportMarkdown()).split('\n\n')).toEqual([
     '# Math',

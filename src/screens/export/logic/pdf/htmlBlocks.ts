@@ -1,6 +1,6 @@
 import { fitSize, type Frame, type Size } from '../../../../domain/geometry';
-import { getImagePath } from '../../../../domain/images';
 import type { FormulaRenderer } from '../../../../lib/renderFormula';
+import { getStoredImageFile } from '../../../../services/storedImages';
 import { EXCLUDED_PHOTO_TEXT, UNSYNCED_PHOTO_TEXT } from '../documentText';
 import { type Entry, type EntryPart, getEntryPart } from '../entries';
 import type { ExportJob } from '../exportJob';
@@ -39,8 +39,8 @@ export async function renderPart(
   if (!image.size) return html + renderPlaceholder(UNSYNCED_PHOTO_TEXT);
 
   const { documentStore, imageProcessor } = job.services;
-  const uri = documentStore.getUri(getImagePath(image.id, 'full'));
-  const base64 = await imageProcessor.encodeBase64({ uri, ...image.size }, PHOTO_LONG_EDGE_PIXELS);
+  const file = getStoredImageFile(documentStore, image.id, image.size);
+  const base64 = await imageProcessor.encodeBase64(file, PHOTO_LONG_EDGE_PIXELS);
   return `${html}<figure style="width: ${fitSize(image.size, MAX_PHOTO_SIZE).width.toFixed(1)}pt">
     <img alt="Photo of the ${part}" src="data:image/jpeg;base64,${base64}">${renderMasks(masks)}
   </figure>`;

@@ -1,7 +1,7 @@
 import { createTestDevice } from '../../../../../test/builders/device';
+import { insertAnalysis } from '../../../../../test/builders/insights';
 import { insertMistake } from '../../../../../test/builders/mistakes';
 import {
-  ANALYSIS,
   ANSWER_PHOTO,
   extractText,
   getPrintedHtml,
@@ -9,7 +9,6 @@ import {
   runExport,
   UNSYNCED_PHOTO,
 } from '../../../../../test/helpers/export';
-import { saveAnalysis } from '../../../../database/analyses/analyses';
 import { renderFormula } from '../../../../lib/renderFormula';
 
 const MASK = { left: 0.1, top: 0.5, width: 0.8, height: 0.25 };
@@ -22,7 +21,7 @@ beforeEach(async () => {
 
 async function printMistake(mistake, request = {}) {
   const id = await insertMistake(device.database, mistake);
-  await device.database.runTransaction((transaction) => saveAnalysis(transaction, id, ANALYSIS));
+  await insertAnalysis(device.database, id);
   await runExport(device, request);
   return getPrintedHtml(device);
 }
