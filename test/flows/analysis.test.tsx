@@ -5,7 +5,7 @@ import {
   getAnalysisStatus,
   startAnalysisRequest,
 } from '../../src/database/analyses/analysisRequests';
-import { insertAnalysis } from '../builders/insights';
+import { insertAnalysis, insertAnalyzedMistake } from '../builders/insights';
 import { insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice, setAccountSubscription } from '../builders/subscriber';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
@@ -30,6 +30,14 @@ async function launchAtAnalyzedMistake(device) {
 let device;
 beforeEach(async () => {
   device = await createSubscriberDevice();
+});
+
+test('shows a formula in a knowledge point as plain text', async () => {
+  await insertAnalyzedMistake(device.database, ['multiples of $\\pi$']);
+
+  await launchAtMistake(device);
+
+  expect(await screen.findByText('multiples of π')).toBeOnTheScreen();
 });
 
 describe('a successful analysis', () => {

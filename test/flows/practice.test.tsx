@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { setMistakeDeleted } from '../../src/database/mistakes/mistakeWrites';
 import { listReviewLogs } from '../../src/database/reviews/reviewHistory';
-import { insertAnalysis } from '../builders/insights';
+import { insertAnalysis, insertAnalyzedMistake } from '../builders/insights';
 import { getSchedule, insertMistake } from '../builders/mistakes';
 import { createSubscriberDevice } from '../builders/subscriber';
 import { CANNED_ANALYSIS } from '../fakes/fakeServer';
@@ -102,6 +102,16 @@ test('"Practice these" takes the mistakes of a filtered list', async () => {
 
   await screen.findByText('Work it out');
   expect(screen.getByText('Problem A')).toBeOnTheScreen();
+});
+
+test('offers a weak point with its formula as plain text', async () => {
+  const device = await createSubscriberDevice();
+  await insertAnalyzedMistake(device.database, ['multiples of $\\pi$']);
+  await launchApp(device);
+
+  await openPracticeSetup();
+
+  expect(await screen.findByRole('radio', { name: 'multiples of π' })).toBeOnTheScreen();
 });
 
 describe('a subscriber with an analyzed mistake', () => {

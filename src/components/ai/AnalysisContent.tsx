@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Analysis } from '../../domain/analysis';
+import { convertFormulasToPlainText } from '../../domain/formulaPlainText';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/theme';
 import Badge from '../Badge';
@@ -31,7 +32,7 @@ export default function AnalysisContent({ analysis }: { analysis: Analysis }): R
       </View>
       <Row style={styles.knowledgePoints}>
         {analysis.knowledgePoints.map((name) => (
-          <Badge key={name} label={name} tone="accent" />
+          <Badge key={name} label={convertFormulasToPlainText(name)} tone="accent" />
         ))}
       </Row>
       <Notice icon={Lightbulb} tone="warning" message={analysis.suggestion} />

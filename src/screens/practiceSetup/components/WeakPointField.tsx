@@ -10,6 +10,7 @@ import type { ChoiceProps } from '../../../components/controls/ChoiceChips';
 import Field from '../../../components/controls/Field';
 import Text from '../../../components/Text';
 import { listKnowledgePoints } from '../../../database/insights/weakPoints';
+import { convertFormulasToPlainText } from '../../../domain/formulaPlainText';
 import FilterField from './FilterField';
 
 const MAX_WEAK_POINTS = 10;
@@ -27,7 +28,10 @@ export default function WeakPointField(
   );
 
   if (!isLocked && weakPoints.length > 0) {
-    const choices = weakPoints.map(({ name }) => ({ id: name, name }));
+    const choices = weakPoints.map(({ name }) => ({
+      id: name,
+      name: convertFormulasToPlainText(name),
+    }));
     return <FilterField label="Weak point" choices={choices} {...selection} />;
   }
   return (
