@@ -1,6 +1,6 @@
 import { type ImageLike, type Line, PSM, type Worker } from 'tesseract.js';
 
-import type { RecognizedLine } from '../../src/domain/recognizedText';
+import type { RecognizedLine } from '../../src/domain/capture/recognizedText';
 
 const MIN_LINE_CONFIDENCE = 30;
 const SAUVOLA_THRESHOLDING = '2';

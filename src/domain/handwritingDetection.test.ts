@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 
+import { excludeMaskedLines } from './capture/recognizedText';
 import { fitSize, getArea, intersectFrames } from './geometry';
 import { detectHandwritingRegions, HANDWRITING_DETECTION_LONG_EDGE } from './handwritingDetection';
-import { excludeMaskedLines } from './recognizedText';
 
 const BLACK = [0.15, 0.15, 0.15];
 const RED = [0.9, 0.2, 0.25];

@@ -1,3 +1,4 @@
+import type { RecognizedLine } from './capture/recognizedText';
 import type { Frame } from './geometry';
 import { findClusters } from './handwriting/clusters';
 import { BLUE_INK, createInkMap, markAsPrint, type Pixels, RED_INK } from './handwriting/inkMap';
@@ -9,7 +10,6 @@ import {
   isLikelyHandwriting,
 } from './handwriting/printDetection';
 import { measureCluster } from './handwriting/shapeFeatures';
-import type { RecognizedLine } from './recognizedText';
 
 export type { Pixels };
 

@@ -1,9 +1,9 @@
+import type { RecognizedLine } from './capture/recognizedText';
 import { clipFrame, type Frame, getArea, type Size } from './geometry';
 import { findColumns } from './pageLayout/columns';
 import { addMissingLabels } from './pageLayout/missingLabels';
 import { createPage } from './pageLayout/page';
 import { getColumnRegions } from './pageLayout/regions';
-import type { RecognizedLine } from './recognizedText';
 
 /**
  * Returns one pixel frame per numbered problem, in reading order, or none when `lines` has no

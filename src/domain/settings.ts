@@ -1,6 +1,6 @@
-import type { Account } from './account';
-import type { RecognitionScript } from './recognitionScripts';
-import type { SyncTarget } from './syncTarget';
+import type { Account } from './account/account';
+import type { SyncTarget } from './account/syncTarget';
+import type { RecognitionScript } from './capture/recognitionScripts';
 
 /** Settings belong to one device and are never synced. Instants are epoch milliseconds. */
 export type Settings = {

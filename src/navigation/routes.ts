@@ -7,7 +7,7 @@ import type {
   PhotoCrop,
   PhotoEdit,
   PhotoField,
-} from '../domain/capture';
+} from '../domain/capture/capture';
 import type { Frame } from '../domain/geometry';
 import type { ImageFile } from '../domain/images';
 import type { MistakeFilter } from '../domain/mistake';

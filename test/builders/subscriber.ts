@@ -1,8 +1,8 @@
 import { startSession } from '../../src/app/account/session';
 import { saveStoreEntitlement } from '../../src/app/subscription/saveStoreEntitlement';
 import { enableSync } from '../../src/app/sync/syncSettings';
-import type { SubscriptionState } from '../../src/domain/entitlement';
-import type { SyncDestination } from '../../src/domain/syncTarget';
+import type { SubscriptionState } from '../../src/domain/account/entitlement';
+import type { SyncDestination } from '../../src/domain/account/syncTarget';
 import { STORE_ENTITLEMENTS } from '../fakes/fakeBilling';
 import { createFakeCloudStore, type FakeCloudStore } from '../fakes/fakeCloudStore';
 import { createFakeICloud, ICLOUD_ACCOUNT_ID } from '../fakes/fakeICloud';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 
-import type { PhotoAsset } from '../../src/domain/capture';
+import type { PhotoAsset } from '../../src/domain/capture/capture';
 import type { ViewfinderProps } from '../../src/services/camera/camera';
 
 export function createFakeCamera(createFile: () => PhotoAsset) {

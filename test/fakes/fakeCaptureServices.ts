@@ -3,10 +3,10 @@ import {
   type PhotoAsset,
   type PhotoCrop,
   rotateSize,
-} from '../../src/domain/capture';
+} from '../../src/domain/capture/capture';
+import type { RecognizedLine } from '../../src/domain/capture/recognizedText';
 import { denormalizeFrame, type Size } from '../../src/domain/geometry';
 import type { ImageFile } from '../../src/domain/images';
-import type { RecognizedLine } from '../../src/domain/recognizedText';
 import { createFakeCamera } from './fakeCamera';
 
 const ASSET_SIZE = { width: 4000, height: 3000 };

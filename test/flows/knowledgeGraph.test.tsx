@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { SubscriptionState } from '../../src/domain/entitlement';
+import type { SubscriptionState } from '../../src/domain/account/entitlement';
 import { insertAnalyzedMistake } from '../builders/insights';
 import { createSubscriberDevice } from '../builders/subscriber';
 import { pressButton, selectChoice } from '../helpers/app';

@@ -6,7 +6,7 @@ import { hasStatus } from '../../api/ApiError';
 import type { Schemas } from '../../api/schemas';
 import type { Database } from '../../database/database';
 import { updateSettings } from '../../database/settings';
-import type { Account } from '../../domain/account';
+import type { Account } from '../../domain/account/account';
 import type { StoreEntitlement } from '../../services/billing/billing';
 import type { Services } from '../../services/services';
 import { saveStoreEntitlement } from '../subscription/saveStoreEntitlement';

@@ -1,4 +1,4 @@
-import type { Account } from '../../domain/account';
+import type { Account } from '../../domain/account/account';
 import { useSettings } from '../data/useSettings';
 
 /** Returns null while signed out. */

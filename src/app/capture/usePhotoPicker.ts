@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import type { PhotoField } from '../../domain/capture';
+import type { PhotoField } from '../../domain/capture/capture';
 import { useServices } from '../core/servicesContext';
 import { showToast } from '../toasts/toastStore';
 

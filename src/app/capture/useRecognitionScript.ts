@@ -1,7 +1,7 @@
 import {
   getDefaultRecognitionScript,
   type RecognitionScript,
-} from '../../domain/recognitionScripts';
+} from '../../domain/capture/recognitionScripts';
 import { useServices } from '../core/servicesContext';
 import { useSettings } from '../data/useSettings';
 

@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database';
-import type { Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/account/entitlement';
 import { saveChangedSettings } from '../data/saveChangedSettings';
 
 export function saveStoreEntitlement(

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/account/entitlement';
 import { useServices } from '../core/servicesContext';
 import { useDatabase } from '../data/databaseContext';
 import { showToast } from '../toasts/toastStore';

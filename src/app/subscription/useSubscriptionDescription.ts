@@ -1,4 +1,4 @@
-import { getEntitlement } from '../../domain/entitlement';
+import { getEntitlement } from '../../domain/account/entitlement';
 import { formatFullDate } from '../../lib/format';
 import { useServices } from '../core/servicesContext';
 import { useSettings } from '../data/useSettings';

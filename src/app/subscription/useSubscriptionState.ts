@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { getSubscriptionState, type SubscriptionState } from '../../domain/entitlement';
+import { getSubscriptionState, type SubscriptionState } from '../../domain/account/entitlement';
 import { useServices } from '../core/servicesContext';
 import { useSettings } from '../data/useSettings';
 

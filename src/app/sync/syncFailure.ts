@@ -1,4 +1,4 @@
-import type { SyncDestination } from '../../domain/syncTarget';
+import type { SyncDestination } from '../../domain/account/syncTarget';
 import { CloudStoreError, type CloudStoreErrorCode } from '../../services/cloudStore/cloudStore';
 import { UnsupportedFormatError } from '../../sync/syncErrors';
 

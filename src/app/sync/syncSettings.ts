@@ -1,6 +1,6 @@
 import type { Database, Transaction } from '../../database/database';
 import { getSettings, updateSettings } from '../../database/settings';
-import { isSameTarget, type SyncTarget } from '../../domain/syncTarget';
+import { isSameTarget, type SyncTarget } from '../../domain/account/syncTarget';
 
 /** Every commit makes the visible screen read again, so consecutive runs share one `lastSyncAt`. */
 const LAST_SYNC_RESOLUTION_MS = 30_000;

@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database';
 import { getSettings } from '../../database/settings';
-import type { SyncDestination, SyncTarget } from '../../domain/syncTarget';
+import type { SyncDestination, SyncTarget } from '../../domain/account/syncTarget';
 import { type CloudStore, CloudStoreError } from '../../services/cloudStore/cloudStore';
 import type { Services } from '../../services/services';
 import { finishPendingErasure, runSync, type SyncResult } from '../../sync/runSync';

@@ -1,7 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { isSameTarget, type SyncDestination, type SyncTarget } from '../../domain/syncTarget';
+import {
+  isSameTarget,
+  type SyncDestination,
+  type SyncTarget,
+} from '../../domain/account/syncTarget';
 import { useSignInRequest } from '../account/signInRequest';
 import { useServices } from '../core/servicesContext';
 import { useDatabase } from '../data/databaseContext';

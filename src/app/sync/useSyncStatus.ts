@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { SyncDestination } from '../../domain/syncTarget';
+import type { SyncDestination } from '../../domain/account/syncTarget';
 import { useServices } from '../core/servicesContext';
 import { useSettings } from '../data/useSettings';
 import { useSubscriptionState } from '../subscription/useSubscriptionState';

@@ -7,7 +7,7 @@ import { convertFormulasToPlainText } from '../../domain/formulaPlainText';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/theme';
 import Badge from '../Badge';
-import FormulaText from '../FormulaText';
+import FormulaText from '../formula/FormulaText';
 import Row from '../layout/Row';
 import Notice from '../states/Notice';
 import Text from '../Text';

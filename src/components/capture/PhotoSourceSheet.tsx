@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { usePhotoPicker } from '../../app/capture/usePhotoPicker';
-import type { PhotoField } from '../../domain/capture';
+import type { PhotoField } from '../../domain/capture/capture';
 import ListRow from '../controls/ListRow';
 import RowGroup from '../layout/RowGroup';
 import Sheet, { type SheetVisibilityProps } from '../sheets/Sheet';

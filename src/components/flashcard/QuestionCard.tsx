@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Mistake } from '../../domain/mistake';
 import { spacing } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
-import FormulaText from '../FormulaText';
+import FormulaText from '../formula/FormulaText';
 import Card from '../layout/Card';
 import Row from '../layout/Row';
 import SubjectLine from '../mistake/SubjectLine';

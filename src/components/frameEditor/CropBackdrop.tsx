@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { FULL_FRAME } from '../../domain/capture';
+import { FULL_FRAME } from '../../domain/capture/capture';
 import type { Frame } from '../../domain/geometry';
 import { darkColors } from '../../styles/theme';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { rotateSize } from '../../domain/capture';
+import { rotateSize } from '../../domain/capture/capture';
 import { fitSize, type Frame } from '../../domain/geometry';
 import type { ImageFile } from '../../domain/images';
 import { setItem } from '../../lib/setItem';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { rotateSize } from '../../domain/capture';
+import { rotateSize } from '../../domain/capture/capture';
 import type { Size } from '../../domain/geometry';
 import type { ImageFile } from '../../domain/images';
 

@@ -1,4 +1,4 @@
-import { FULL_FRAME } from '../../domain/capture';
+import { FULL_FRAME } from '../../domain/capture/capture';
 import {
   type Frame,
   getArea,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone, tones } from '../../styles/theme';
 import { useColors } from '../../styles/useColors';
-import FormulaText from '../FormulaText';
+import FormulaText from '../formula/FormulaText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Text from '../Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import Field from '../controls/Field';
-import FormulaText from '../FormulaText';
+import FormulaText from '../formula/FormulaText';
 import Card from '../layout/Card';
 
 export default function NotesCard({ notes }: { notes: string }): ReactElement | null {

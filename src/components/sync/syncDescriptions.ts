@@ -1,6 +1,6 @@
 import { ICLOUD_SIGNED_OUT_MESSAGE } from '../../app/sync/syncFailure';
 import type { SyncState } from '../../app/sync/useSyncStatus';
-import type { SyncDestination } from '../../domain/syncTarget';
+import type { SyncDestination } from '../../domain/account/syncTarget';
 
 /** `phrase` is the form that the name takes inside a sentence. */
 export const DESTINATION_NAMES: Record<SyncDestination, { label: string; phrase: string }> = {

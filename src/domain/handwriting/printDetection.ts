@@ -1,3 +1,4 @@
+import type { RecognizedLine } from '../capture/recognizedText';
 import {
   type Frame,
   getArea,
@@ -7,7 +8,6 @@ import {
   getHorizontalOverlap,
 } from '../geometry';
 import { isHeading } from '../pageLayout/numberingStyles';
-import type { RecognizedLine } from '../recognizedText';
 import type { Cluster } from './clusters';
 import { countColoredInk, countInk, type InkMap, PRINT_INK } from './inkMap';
 import { hasCharacterSize } from './masks';

@@ -1,5 +1,5 @@
+import type { RecognizedLine } from '../capture/recognizedText';
 import { type Frame, getRight } from '../geometry';
-import type { RecognizedLine } from '../recognizedText';
 import { type NumberingStyle, parseProblemNumber, type ProblemNumber } from './numberingStyles';
 import type { Page } from './page';
 

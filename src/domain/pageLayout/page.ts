@@ -1,5 +1,5 @@
+import type { RecognizedLine } from '../capture/recognizedText';
 import { type Frame, getBottom, type Size } from '../geometry';
-import type { RecognizedLine } from '../recognizedText';
 import { isSectionHeading } from './numberingStyles';
 
 export type Page = {

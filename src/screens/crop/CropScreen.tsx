@@ -8,7 +8,7 @@ import SegmentedControl from '../../components/controls/SegmentedControl';
 import DarkScreen from '../../components/layout/DarkScreen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import StatusMessage from '../../components/states/StatusMessage';
-import { rotateCrop } from '../../domain/capture';
+import { rotateCrop } from '../../domain/capture/capture';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/theme';
 import PageSplitter from './components/PageSplitter';

@@ -13,7 +13,7 @@ import ScreenFooter from '../../components/layout/ScreenFooter';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import SyncTargetSheet from '../../components/sync/SyncTargetSheet';
 import { useLastSyncLabel } from '../../components/sync/useLastSyncLabel';
-import type { SyncDestination } from '../../domain/syncTarget';
+import type { SyncDestination } from '../../domain/account/syncTarget';
 import DestinationField from './components/DestinationField';
 import SyncAction from './components/SyncAction';
 import SyncStatusCard from './components/SyncStatusCard';

@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/account/entitlement';
 
 export const PRODUCT_IDS = { monthly: 'errata.plus.monthly', yearly: 'errata.plus.yearly' };
 export type Plan = keyof typeof PRODUCT_IDS;

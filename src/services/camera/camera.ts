@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { PhotoAsset } from '../../domain/capture';
+import type { PhotoAsset } from '../../domain/capture/capture';
 
 export type ViewfinderHandle = { takePhoto(): Promise<PhotoAsset> };
 

@@ -9,7 +9,12 @@ import {
   type SaveOptions,
 } from 'expo-image-manipulator';
 
-import { createFullCrop, type PhotoAsset, type PhotoCrop, rotateSize } from '../../domain/capture';
+import {
+  createFullCrop,
+  type PhotoAsset,
+  type PhotoCrop,
+  rotateSize,
+} from '../../domain/capture/capture';
 import { clipFrame, denormalizeFrame, fitSize, getBottom, getRight } from '../../domain/geometry';
 import type { ImageFile } from '../../domain/images';
 import type { ImageProcessor } from './imageProcessor';

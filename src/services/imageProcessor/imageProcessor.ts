@@ -1,4 +1,4 @@
-import type { PhotoAsset, PhotoCrop } from '../../domain/capture';
+import type { PhotoAsset, PhotoCrop } from '../../domain/capture/capture';
 import type { Pixels } from '../../domain/handwritingDetection';
 import type { ImageFile } from '../../domain/images';
 

@@ -4,7 +4,7 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
-import type { PhotoAsset } from '../../domain/capture';
+import type { PhotoAsset } from '../../domain/capture/capture';
 import type { PhotoLibrary } from './photoLibrary';
 
 export const expoPhotoLibrary: PhotoLibrary = {

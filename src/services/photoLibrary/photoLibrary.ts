@@ -1,4 +1,4 @@
-import type { PhotoAsset } from '../../domain/capture';
+import type { PhotoAsset } from '../../domain/capture/capture';
 
 /** The system picker needs no permission. An asset is a temporary copy, never the original. */
 export interface PhotoLibrary {

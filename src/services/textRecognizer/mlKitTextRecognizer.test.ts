@@ -1,6 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 
-import { RECOGNITION_SCRIPTS } from '../../domain/recognitionScripts';
+import { RECOGNITION_SCRIPTS } from '../../domain/capture/recognitionScripts';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 
 const URI = 'file:///cache/a.jpg';

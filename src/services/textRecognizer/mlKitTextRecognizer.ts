@@ -1,6 +1,6 @@
 import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
 
-import type { RecognitionScript } from '../../domain/recognitionScripts';
+import type { RecognitionScript } from '../../domain/capture/recognitionScripts';
 import type { TextRecognizer } from './textRecognizer';
 
 const ML_KIT_SCRIPTS: Record<RecognitionScript, TextRecognitionScript> = {

@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTemporaryImages } from '../../../app/capture/useTemporaryImages';
 import { useServices } from '../../../app/core/servicesContext';
 import { showToast } from '../../../app/toasts/toastStore';
-import type { PhotoAsset, PhotoField } from '../../../domain/capture';
+import type { PhotoAsset, PhotoField } from '../../../domain/capture/capture';
 import type { ViewfinderHandle } from '../../../services/camera/camera';
 
 /** Takes a photo and opens it for cropping. */

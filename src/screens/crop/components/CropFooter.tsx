@@ -5,7 +5,7 @@ import Button from '../../../components/controls/Button';
 import Row from '../../../components/layout/Row';
 import ScreenFooter from '../../../components/layout/ScreenFooter';
 import InlineError from '../../../components/states/InlineError';
-import type { PhotoCrop } from '../../../domain/capture';
+import type { PhotoCrop } from '../../../domain/capture/capture';
 import type { CropSubmission } from '../hooks/useCropSubmission';
 
 type CropFooterProps = {

@@ -3,7 +3,7 @@ import { type ReactElement, useId, useState } from 'react';
 
 import { useRecognitionScript } from '../../../app/capture/useRecognitionScript';
 import { useServices } from '../../../app/core/servicesContext';
-import type { PhotoCrop } from '../../../domain/capture';
+import type { PhotoCrop } from '../../../domain/capture/capture';
 import type { CropSubmission } from '../hooks/useCropSubmission';
 import { recognizeRegions } from '../logic/recognition';
 import PhotoProgress from './PhotoProgress';

@@ -5,7 +5,7 @@ import RotatedPhoto from '../../../components/frameEditor/RotatedPhoto';
 import Card from '../../../components/layout/Card';
 import { useLayoutSize } from '../../../components/layout/useLayoutSize';
 import Text from '../../../components/Text';
-import { type PhotoCrop, rotateSize } from '../../../domain/capture';
+import { type PhotoCrop, rotateSize } from '../../../domain/capture/capture';
 import { fitSize } from '../../../domain/geometry';
 import { darkColors, sizes, spacing } from '../../../styles/theme';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import Button from '../../../components/controls/Button';
 import FrameEditor from '../../../components/frameEditor/FrameEditor';
-import type { PhotoCrop } from '../../../domain/capture';
+import type { PhotoCrop } from '../../../domain/capture/capture';
 import type { Frame } from '../../../domain/geometry';
 import { setItem } from '../../../lib/setItem';
 import type { CropSubmission } from '../hooks/useCropSubmission';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import FrameEditor from '../../../components/frameEditor/FrameEditor';
-import type { PhotoCrop } from '../../../domain/capture';
+import type { PhotoCrop } from '../../../domain/capture/capture';
 import { darkColors } from '../../../styles/theme';
 import type { CropSubmission } from '../hooks/useCropSubmission';
 import CropFooter from './CropFooter';

@@ -3,7 +3,7 @@ import { useId, useState } from 'react';
 
 import { useTemporaryImages } from '../../../app/capture/useTemporaryImages';
 import { useServices } from '../../../app/core/servicesContext';
-import { createFullCrop, type PhotoAsset, type PhotoCrop } from '../../../domain/capture';
+import { createFullCrop, type PhotoAsset, type PhotoCrop } from '../../../domain/capture/capture';
 
 type CropState = {
   /** Undefined until the photo has opened. */

@@ -4,7 +4,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useRecognitionScript } from '../../../app/capture/useRecognitionScript';
 import { useTemporaryImages } from '../../../app/capture/useTemporaryImages';
 import { useServices } from '../../../app/core/servicesContext';
-import type { CapturedProblem, CroppedPhoto, PhotoCrop, PhotoField } from '../../../domain/capture';
+import type {
+  CapturedProblem,
+  CroppedPhoto,
+  PhotoCrop,
+  PhotoField,
+} from '../../../domain/capture/capture';
 import { MAX_LONG_EDGE_PIXELS } from '../../../domain/images';
 import type { RootStackParamList, ScreenProps } from '../../../navigation/routes';
 import { recognizeProblem } from '../logic/recognition';

@@ -1,4 +1,11 @@
-import { FULL_FRAME, type PhotoCrop, type Recognition } from '../../../domain/capture';
+import { FULL_FRAME, type PhotoCrop, type Recognition } from '../../../domain/capture/capture';
+import type { RecognitionScript } from '../../../domain/capture/recognitionScripts';
+import {
+  excludeMaskedLines,
+  joinRecognizedLines,
+  type RecognizedLine,
+  removeProblemNumber,
+} from '../../../domain/capture/recognizedText';
 import { denormalizeFrame, type Frame, normalizeFrame } from '../../../domain/geometry';
 import {
   detectHandwritingRegions,
@@ -6,13 +13,6 @@ import {
 } from '../../../domain/handwritingDetection';
 import { type ImageFile, MAX_LONG_EDGE_PIXELS } from '../../../domain/images';
 import { detectProblemRegions } from '../../../domain/pageSegmentation';
-import type { RecognitionScript } from '../../../domain/recognitionScripts';
-import {
-  excludeMaskedLines,
-  joinRecognizedLines,
-  type RecognizedLine,
-  removeProblemNumber,
-} from '../../../domain/recognizedText';
 import type { Services } from '../../../services/services';
 
 /** Never rejects: without text or suggested masks, the user can still type and draw them. */

@@ -10,7 +10,7 @@ import TextButton from '../../../components/controls/TextButton';
 import Row from '../../../components/layout/Row';
 import { useSheet } from '../../../components/sheets/useSheet';
 import Notice from '../../../components/states/Notice';
-import type { PhotoField } from '../../../domain/capture';
+import type { PhotoField } from '../../../domain/capture/capture';
 import { type Draft, removePhoto } from '../logic/draft';
 import PhotoPreview, { PHOTO_NAMES } from './PhotoPreview';
 

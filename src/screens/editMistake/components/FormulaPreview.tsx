@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
-import FormulaText from '../../../components/FormulaText';
+import FormulaText from '../../../components/formula/FormulaText';
 import Card from '../../../components/layout/Card';
 import Text from '../../../components/Text';
 import { parseFormulaSegments } from '../../../domain/formulas';

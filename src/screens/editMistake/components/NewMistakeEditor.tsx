@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { showToast } from '../../../app/toasts/toastStore';
-import type { CapturedProblem } from '../../../domain/capture';
+import type { CapturedProblem } from '../../../domain/capture/capture';
 import { formatCount } from '../../../lib/format';
 import { createCapturedDraft, type Draft, EMPTY_DRAFT } from '../logic/draft';
 import { saveNewDraft } from '../logic/saveDraft';

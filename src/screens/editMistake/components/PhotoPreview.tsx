@@ -12,7 +12,7 @@ import ChipRow from '../../../components/controls/ChipRow';
 import Touchable from '../../../components/controls/Touchable';
 import MaskedPhoto from '../../../components/photo/MaskedPhoto';
 import Text from '../../../components/Text';
-import type { CroppedPhoto, PhotoField } from '../../../domain/capture';
+import type { CroppedPhoto, PhotoField } from '../../../domain/capture/capture';
 import { spacing } from '../../../styles/theme';
 import type { Draft } from '../logic/draft';
 import RemovableMasks from './RemovableMasks';

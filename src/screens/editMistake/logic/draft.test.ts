@@ -1,4 +1,4 @@
-import { createFullCrop } from '../../../domain/capture';
+import { createFullCrop } from '../../../domain/capture/capture';
 import {
   applyPhotoEdit,
   createCapturedDraft,

@@ -8,7 +8,7 @@ import {
   type PhotoField,
   type Recognition,
   remapMasks,
-} from '../../../domain/capture';
+} from '../../../domain/capture/capture';
 import type { Frame } from '../../../domain/geometry';
 import type { StoredImage } from '../../../domain/images';
 import { UNSORTED_SUBJECT } from '../../../domain/labels';

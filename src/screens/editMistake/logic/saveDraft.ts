@@ -1,6 +1,6 @@
 import type { Database, Transaction } from '../../../database/database';
 import { createMistake, updateMistake } from '../../../database/mistakes/mistakeWrites';
-import type { PhotoField } from '../../../domain/capture';
+import type { PhotoField } from '../../../domain/capture/capture';
 import type { MistakeContent } from '../../../domain/mistake';
 import type { Services } from '../../../services/services';
 import { removeStoredImage, storeImage } from '../../../services/storedImages';

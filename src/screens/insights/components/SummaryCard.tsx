@@ -2,17 +2,17 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSummaryRequest } from '../../../app/ai/useSummaryRequest';
 import { useToday } from '../../../app/core/todayContext';
 import AiFailureNotice from '../../../components/ai/AiFailureNotice';
 import Button from '../../../components/controls/Button';
-import FormulaText from '../../../components/FormulaText';
+import FormulaText from '../../../components/formula/FormulaText';
 import Card from '../../../components/layout/Card';
 import Row from '../../../components/layout/Row';
 import Text from '../../../components/Text';
 import type { Insights } from '../../../database/insights/insights';
 import { toLocalDate } from '../../../domain/dates';
 import { formatDate } from '../../../lib/format';
+import { useSummaryRequest } from '../hooks/useSummaryRequest';
 
 export default function SummaryCard({ insights }: { insights: Insights }): ReactElement {
   const today = useToday();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Badge from '../../../components/Badge';
-import FormulaText from '../../../components/FormulaText';
+import FormulaText from '../../../components/formula/FormulaText';
 import Card from '../../../components/layout/Card';
 import Row from '../../../components/layout/Row';
 import AnswerComparison from '../../../components/mistake/AnswerComparison';

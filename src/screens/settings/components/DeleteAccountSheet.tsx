@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { hasStatus } from '../../../api/ApiError';
-import { deleteCurrentAccount } from '../../../app/account/deleteCurrentAccount';
 import { describeAccountError } from '../../../app/account/describeAccountError';
 import { useSignInRequest } from '../../../app/account/signInRequest';
 import { useServices } from '../../../app/core/servicesContext';
@@ -11,6 +10,7 @@ import { showToast } from '../../../app/toasts/toastStore';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import InlineError from '../../../components/states/InlineError';
+import { deleteCurrentAccount } from '../logic/deleteCurrentAccount';
 
 export default function DeleteAccountSheet({
   isOpen,

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { useDataDeletion } from '../../../app/sync/useDataDeletion';
 import Button from '../../../components/controls/Button';
 import TextField from '../../../components/controls/TextField';
 import { normalizeName } from '../../../domain/text';
+import { useDataDeletion } from '../hooks/useDataDeletion';
 
 export default function DeleteDataForm({ onClose }: { onClose(): void }): ReactElement {
   const [text, setText] = useState('');

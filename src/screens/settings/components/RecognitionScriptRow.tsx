@@ -6,7 +6,7 @@ import { useUpdateSettings } from '../../../app/data/useSettings';
 import ListRow from '../../../components/controls/ListRow';
 import ChoiceSheet from '../../../components/sheets/ChoiceSheet';
 import { useSheet } from '../../../components/sheets/useSheet';
-import { RECOGNITION_SCRIPTS } from '../../../domain/recognitionScripts';
+import { RECOGNITION_SCRIPTS } from '../../../domain/capture/recognitionScripts';
 
 const CHOICES = RECOGNITION_SCRIPTS.map((script) => ({ id: script, name: script }));
 

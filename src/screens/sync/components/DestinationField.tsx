@@ -7,7 +7,7 @@ import Field from '../../../components/controls/Field';
 import RadioRow from '../../../components/controls/RadioRow';
 import RowGroup from '../../../components/layout/RowGroup';
 import { DESTINATION_NAMES } from '../../../components/sync/syncDescriptions';
-import type { SyncDestination } from '../../../domain/syncTarget';
+import type { SyncDestination } from '../../../domain/account/syncTarget';
 
 type DestinationFieldProps = {
   selectedDestination: SyncDestination;

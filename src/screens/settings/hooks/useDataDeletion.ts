@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import { getSettings } from '../../database/settings';
-import { deleteAllData } from '../../sync/deleteAllData';
-import { useServices } from '../core/servicesContext';
-import { useDatabase } from '../data/databaseContext';
-import { DATABASE_QUERY_KEY } from '../data/queryClient';
-import { dismissAllToasts, showToast } from '../toasts/toastStore';
-import { useSyncController } from './syncControllerContext';
+import { useServices } from '../../../app/core/servicesContext';
+import { useDatabase } from '../../../app/data/databaseContext';
+import { DATABASE_QUERY_KEY } from '../../../app/data/queryClient';
+import { useSyncController } from '../../../app/sync/syncControllerContext';
+import { dismissAllToasts, showToast } from '../../../app/toasts/toastStore';
+import { getSettings } from '../../../database/settings';
+import { deleteAllData } from '../../../sync/deleteAllData';
 
 /** Calls `onDeleted` once this device is empty. The synced copies are erased after that. */
 export function useDataDeletion(onDeleted: () => void): UseMutationResult<void, Error, void> {

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { parseFormulaSegments } from '../domain/formulas';
-import type { ColorName, TextVariant } from '../styles/theme';
-import TypesetText from './formula/TypesetText';
-import Text from './Text';
+import { parseFormulaSegments } from '../../domain/formulas';
+import type { ColorName, TextVariant } from '../../styles/theme';
+import Text from '../Text';
+import TypesetText from './TypesetText';
 
 type FormulaTextProps = {
   children: string;

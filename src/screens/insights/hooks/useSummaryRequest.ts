@@ -1,11 +1,11 @@
-import { createSummary } from '../../api/ai';
-import type { Schemas } from '../../api/schemas';
-import { saveWeakSummary } from '../../database/analyses/weakSummaries';
-import type { Insights } from '../../database/insights/insights';
-import { hasMistakes } from '../../database/mistakes/mistakeList';
-import type { WeakPoint } from '../../domain/weakness';
-import { useDatabase } from '../data/databaseContext';
-import { type AiRequest, useAiRequest } from './useAiRequest';
+import { createSummary } from '../../../api/ai';
+import type { Schemas } from '../../../api/schemas';
+import { type AiRequest, useAiRequest } from '../../../app/ai/useAiRequest';
+import { useDatabase } from '../../../app/data/databaseContext';
+import { saveWeakSummary } from '../../../database/analyses/weakSummaries';
+import type { Insights } from '../../../database/insights/insights';
+import { hasMistakes } from '../../../database/mistakes/mistakeList';
+import type { WeakPoint } from '../../../domain/weakness';
 
 type RequestPoint = Schemas['WeakPoint'];
 

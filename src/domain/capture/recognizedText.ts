@@ -5,7 +5,7 @@ import {
   getHorizontalOverlap,
   getVerticalOverlap,
   intersectFrames,
-} from './geometry';
+} from '../geometry';
 
 /** One line of recognized text, with its frame in image pixels. */
 export type RecognizedLine = { text: string; frame: Frame };

@@ -6,8 +6,8 @@ import {
   intersectFrames,
   normalizeFrame,
   type Size,
-} from './geometry';
-import type { ImageFile } from './images';
+} from '../geometry';
+import type { ImageFile } from '../images';
 
 /** A temporary file from the camera or the photo library, in any format and orientation. */
 export type PhotoAsset = { uri: string; mimeType?: string };

@@ -1,10 +1,10 @@
-import { deleteAccount } from '../../api/account';
-import type { Database, Transaction } from '../../database/database';
-import { getSettings, updateSettings } from '../../database/settings';
-import type { Account } from '../../domain/account';
-import { isSameTarget } from '../../domain/syncTarget';
-import type { Services } from '../../services/services';
-import { clearSession, createSessionClient } from './session';
+import { deleteAccount } from '../../../api/account';
+import { clearSession, createSessionClient } from '../../../app/account/session';
+import type { Database, Transaction } from '../../../database/database';
+import { getSettings, updateSettings } from '../../../database/settings';
+import type { Account } from '../../../domain/account/account';
+import { isSameTarget } from '../../../domain/account/syncTarget';
+import type { Services } from '../../../services/services';
 
 /** Deletes the signed-in account on the server, and ends its session. The notebook is unchanged. */
 export async function deleteCurrentAccount(services: Services, database: Database): Promise<void> {
