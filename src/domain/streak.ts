@@ -1,6 +1,6 @@
 import { addCalendarDays, type LocalDate } from './dates';
 
-export type Streak = { currentDays: number; bestDays: number };
+type Streak = { currentDays: number; bestDays: number };
 
 /**
  * `reviewDates` must be distinct and ascending. A streak that ended yesterday is still current,

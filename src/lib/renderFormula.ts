@@ -7,7 +7,7 @@ import type * as MathJax from './mathJax';
 /** Typesets `tex`, or returns null if it is invalid or too large, so that it is shown as typed. */
 export type FormulaRenderer = (tex: string, isDisplay: boolean) => RenderedFormula | null;
 
-export type FormulaSource = { value: string; isDisplay: boolean };
+type FormulaSource = { value: string; isDisplay: boolean };
 
 const MAX_CACHE_SIZE = 300;
 

@@ -7,7 +7,7 @@ import { RETENTION_MS } from './retentionPeriod';
 /** `supersededFiles` may be removed once this file is written. */
 export type Upload = RecordFile & { supersededFiles: RecordFile[] };
 
-export type RecordActions = { download?: RecordFile; upload?: Upload; removals?: RecordFile[] };
+type RecordActions = { download?: RecordFile; upload?: Upload; removals?: RecordFile[] };
 
 export type RecordState = {
   kind: RecordKind;
@@ -20,7 +20,7 @@ export type RecordState = {
   hasDiscardedDependents: boolean;
 };
 
-export type RunState = { now: number; listedNames: Set<string>; attemptedNames: Set<string> };
+type RunState = { now: number; listedNames: Set<string>; attemptedNames: Set<string> };
 
 /** Decides what a run does next with one record. */
 export function planRecord(record: RecordState, runState: RunState): RecordActions {

@@ -7,7 +7,7 @@ import type { Reader } from '../database';
 import { defineQuery } from '../preparedQueries';
 import { reviewLogs } from '../schema/reviews';
 
-export type ReviewLog = ReviewEvent & { id: string; intervalAfter: number };
+type ReviewLog = ReviewEvent & { id: string; intervalAfter: number };
 
 const prepareLogSelect = defineQuery((orm) =>
   orm

@@ -9,7 +9,7 @@ import { defineQuery } from '../preparedQueries';
 import { reviewSchedules } from '../schema/reviews';
 import { isDueOn } from './schedules';
 
-export type QueueScope = { dueOn: LocalDate; subjectId?: string };
+type QueueScope = { dueOn: LocalDate; subjectId?: string };
 
 export type QueueHead = { mistake: Mistake | null; dueCount: number };
 
