@@ -1,4 +1,4 @@
-import { loadFormulaRenderer } from '../../src/lib/renderFormula';
+import { loadFormulaRenderer } from '../../src/lib/formula/renderFormula';
 import { expoCamera } from '../../src/services/camera/expoCamera';
 import { createNetInfoConnectivity } from '../../src/services/connectivity/netInfoConnectivity';
 import { createExpoImageProcessor } from '../../src/services/imageProcessor/expoImageProcessor';

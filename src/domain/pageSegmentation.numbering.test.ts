@@ -1,4 +1,4 @@
-import { createLine, createLineColumn } from '../../test/recognizedLines';
+import { createLine, createLineColumn } from '../../test/builders/recognizedLines';
 import { detectProblemRegions } from './pageSegmentation';
 
 /** Returns the text of the first line of each detected region. */

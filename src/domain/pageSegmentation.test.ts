@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createLine, createLineColumn } from '../../test/recognizedLines';
+import { createLine, createLineColumn } from '../../test/builders/recognizedLines';
 import { clipFrame, getArea, getBottom, intersectFrames } from './geometry';
 import { detectProblemRegions } from './pageSegmentation';
 

@@ -1,4 +1,4 @@
-import { convertFormulasToPlainText } from './formulaPlainText';
+import { convertFormulasToPlainText } from './tex/formulaPlainText';
 import { collapseWhitespace, normalizeSearchText } from './text';
 
 const MAX_TITLE_LENGTH = 160;

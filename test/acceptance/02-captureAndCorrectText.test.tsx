@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../builders/device';
+import { createLine } from '../builders/recognizedLines';
 import { enterText, launchApp } from '../helpers/app';
 import { listSavedMistakes, photographProblem, saveUnderMath } from '../helpers/capture';
-import { createLine } from '../recognizedLines';
 
 let device;
 

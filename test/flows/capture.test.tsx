@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../builders/device';
+import { createLine } from '../builders/recognizedLines';
 import { launchApp, openTab, pressButton, selectChoice } from '../helpers/app';
 import {
   listSavedMistakes,
@@ -9,7 +10,6 @@ import {
   startCapture,
   waitForMistakeList,
 } from '../helpers/capture';
-import { createLine } from '../recognizedLines';
 
 let device;
 let services;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../builders/device';
+import { createLine, createLineColumn } from '../builders/recognizedLines';
 import {
   advanceTimers,
   enterText,
@@ -15,7 +16,6 @@ import {
   startCapture,
   waitForMistakeList,
 } from '../helpers/capture';
-import { createLine, createLineColumn } from '../recognizedLines';
 
 let device;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Analysis } from '../../domain/analysis';
-import { convertFormulasToPlainText } from '../../domain/formulaPlainText';
+import { convertFormulasToPlainText } from '../../domain/tex/formulaPlainText';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/theme';
 import Badge from '../Badge';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import type { RenderedFormula } from '../../lib/formulaSvg';
+import type { RenderedFormula } from '../../lib/formula/formulaSvg';
 import { type ColorName, type TextVariant, typography } from '../../styles/theme';
 import { useColors } from '../../styles/useColors';
 

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { loadFormulaRenderer } from '../../lib/renderFormula';
+import { loadFormulaRenderer } from '../../lib/formula/renderFormula';
 import FormulaText from './FormulaText';
 
 beforeAll(() => loadFormulaRenderer());

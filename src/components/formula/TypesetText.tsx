@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { convertFormulasToPlainText } from '../../domain/formulaPlainText';
+import { convertFormulasToPlainText } from '../../domain/tex/formulaPlainText';
 import type { ColorName, TextVariant } from '../../styles/theme';
 import Text from '../Text';
 import FormulaParagraph from './FormulaParagraph';

@@ -1,6 +1,6 @@
 import type { SourceSegment } from '../../domain/formulas';
-import type { RenderedFormula } from '../../lib/formulaSvg';
-import type { FormulaRenderer } from '../../lib/renderFormula';
+import type { RenderedFormula } from '../../lib/formula/formulaSvg';
+import type { FormulaRenderer } from '../../lib/formula/renderFormula';
 
 export type InlineItem = string | RenderedFormula;
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { parseSourceSegments, type SourceSegment } from '../../domain/formulas';
-import { prerenderFormulas, reserveFormulaRenderer } from '../../lib/renderFormula';
+import { prerenderFormulas, reserveFormulaRenderer } from '../../lib/formula/renderFormula';
 import { buildParagraphs, type Paragraph } from './formulaLayout';
 
 /** Typesets `text` in this render if that fits in a frame. Otherwise returns null until it is done. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { convertFormulasToPlainText } from '../../domain/formulaPlainText';
 import type { MistakeFilter } from '../../domain/mistake';
+import { convertFormulasToPlainText } from '../../domain/tex/formulaPlainText';
 import { getWeaknessPercent, type WeakPoint } from '../../domain/weakness';
 import { formatCount } from '../../lib/format';
 import Text from '../Text';

@@ -1,4 +1,4 @@
-import { convertFormulasToPlainText } from '../../domain/formulaPlainText';
+import { convertFormulasToPlainText } from '../../domain/tex/formulaPlainText';
 import {
   getWeaknessLevel,
   getWeaknessPercent,

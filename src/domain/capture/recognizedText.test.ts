@@ -1,4 +1,4 @@
-import { createLine } from '../../../test/recognizedLines';
+import { createLine } from '../../../test/builders/recognizedLines';
 import { excludeMaskedLines, joinRecognizedLines, removeProblemNumber } from './recognizedText';
 
 describe('reading order', () => {

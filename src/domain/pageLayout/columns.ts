@@ -1,11 +1,18 @@
 import { getRight } from '../geometry';
-import { findLabels, isAligned, isIndented, isNextInRow, isSameRow, type Label } from './labels';
+import {
+  findLabels,
+  isAligned,
+  isIndented,
+  isNextInRow,
+  isSameRow,
+  type NumberLabel,
+} from './labels';
 import { NUMBERING_STYLES, type NumberingStyle } from './numberingStyles';
 import type { Page } from './page';
 import { isAscending, selectSequence } from './sequence';
 
 /** The labels that begin the problems of one column. Some may be side by side. */
-export type Column = Label[];
+export type Column = NumberLabel[];
 
 type Layout = { style: NumberingStyle; columns: Column[] };
 
@@ -18,7 +25,7 @@ export function getColumnLeft(column: Column): number {
 }
 
 /** Returns whether `label` is evidence of a margin, unlike a number in the learner's working. */
-function isMarginAnchor(label: Label, labels: readonly Label[], page: Page): boolean {
+function isMarginAnchor(label: NumberLabel, labels: readonly NumberLabel[], page: Page): boolean {
   if (label.certainty === 'certain') return true;
   if (label.certainty === 'unlikely') return false;
   return labels.some(
@@ -27,7 +34,7 @@ function isMarginAnchor(label: Label, labels: readonly Label[], page: Page): boo
 }
 
 /** Groups `labels` by the margin that they start at, from left to right. */
-function groupByMargin(labels: readonly Label[], page: Page): Label[][] {
+function groupByMargin(labels: readonly NumberLabel[], page: Page): NumberLabel[][] {
   const anchorLefts = labels
     .filter((label) => isMarginAnchor(label, labels, page))
     .map(({ frame }) => frame.left)
@@ -45,7 +52,7 @@ function groupByMargin(labels: readonly Label[], page: Page): Label[][] {
 }
 
 /** Returns whether most of `labels` continue a row of `column`, as in a grid numbered across. */
-function isRowContinuation(labels: readonly Label[], column: Column, page: Page): boolean {
+function isRowContinuation(labels: readonly NumberLabel[], column: Column, page: Page): boolean {
   const adjacentLabels = labels.filter((label) =>
     column.some((previous) => isNextInRow(previous, label, page)),
   );
@@ -53,7 +60,7 @@ function isRowContinuation(labels: readonly Label[], column: Column, page: Page)
 }
 
 /** Returns whether few lines cross the margin of `labels`. A title above the problems is ignored. */
-function hasGutter(labels: Label[], previousColumn: Column, page: Page): boolean {
+function hasGutter(labels: NumberLabel[], previousColumn: Column, page: Page): boolean {
   const left = getColumnLeft(labels);
   const top = Math.min(...[...previousColumn, ...labels].map(({ frame }) => frame.top));
   const crossingLines = page.lines.filter(
@@ -66,7 +73,7 @@ function hasGutter(labels: Label[], previousColumn: Column, page: Page): boolean
 }
 
 /** Returns whether `labels` number the answer blanks at the right margin of a worksheet. */
-function isAnswerColumn(labels: Label[], previousColumn: Column, page: Page): boolean {
+function isAnswerColumn(labels: NumberLabel[], previousColumn: Column, page: Page): boolean {
   return (
     labels.every((label) =>
       previousColumn.some(
@@ -76,7 +83,7 @@ function isAnswerColumn(labels: Label[], previousColumn: Column, page: Page): bo
   );
 }
 
-function isNextColumn(labels: Label[], previousColumn: Column, page: Page): boolean {
+function isNextColumn(labels: NumberLabel[], previousColumn: Column, page: Page): boolean {
   const isNumberingPlausible =
     labels.length > 1 ||
     labels.some(

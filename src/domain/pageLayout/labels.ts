@@ -4,7 +4,7 @@ import { type NumberingStyle, parseProblemNumber, type ProblemNumber } from './n
 import type { Page } from './page';
 
 /** A number that may begin a problem, with the frame of its line. */
-export type Label = ProblemNumber & { frame: Frame };
+export type NumberLabel = ProblemNumber & { frame: Frame };
 
 const DETACHED_NUMBER_PATTERN = /^[(（]?[\d０-９]{1,3}[)）]?$/;
 const MAX_DETACHED_NUMBER_GAP_LINES = 4;
@@ -31,7 +31,7 @@ export function isIndented(frame: Frame, reference: Frame, page: Page): boolean 
 }
 
 /** Returns whether `next` is the following number and stands on the right of `previous`. */
-export function isNextInRow(previous: Label, next: Label, page: Page): boolean {
+export function isNextInRow(previous: NumberLabel, next: NumberLabel, page: Page): boolean {
   return (
     next.number === previous.number + 1 &&
     isSameRow(previous.frame, next.frame, page) &&
@@ -53,7 +53,7 @@ function getLabelText({ text, frame }: RecognizedLine, page: Page): string {
 }
 
 /** Returns a label for every line that starts with a number in `style`, from top to bottom. */
-export function findLabels(page: Page, style: NumberingStyle): Label[] {
+export function findLabels(page: Page, style: NumberingStyle): NumberLabel[] {
   return page.lines.flatMap((line) => {
     const problemNumber = parseProblemNumber(getLabelText(line, page), style);
     return problemNumber ? [{ ...problemNumber, frame: line.frame }] : [];

@@ -1,13 +1,17 @@
 import { type Frame, getBottom, getHorizontalOverlap } from '../geometry';
 import type { Column } from './columns';
-import { isAligned, isIndented, type Label } from './labels';
+import { isAligned, isIndented, type NumberLabel } from './labels';
 import type { Page } from './page';
 
 /**
  * Returns the line that begins the problem before `next`: the only one at the margin, with
  * indented lines under it. Any less distinct layout could be a wrapped line of `previous`.
  */
-function findUnlabeledStart(previous: Label | undefined, next: Label, page: Page): Frame | null {
+function findUnlabeledStart(
+  previous: NumberLabel | undefined,
+  next: NumberLabel,
+  page: Page,
+): Frame | null {
   const frames = page.lines
     .map(({ frame }) => frame)
     .filter((frame) => frame.top > (previous?.frame.top ?? -Infinity) && frame.top < next.frame.top)
@@ -22,7 +26,7 @@ function findUnlabeledStart(previous: Label | undefined, next: Label, page: Page
 
 /** Adds a label for each single number that recognition missed, where the layout locates it. */
 export function addMissingLabels(column: Column, page: Page): Column {
-  return column.flatMap((label, index): Label[] => {
+  return column.flatMap((label, index): NumberLabel[] => {
     const previous = column[index - 1];
     const isOneMissing = label.number === (previous?.number ?? 0) + 2;
     const frame = isOneMissing ? findUnlabeledStart(previous, label, page) : null;

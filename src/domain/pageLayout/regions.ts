@@ -7,7 +7,7 @@ import {
   getRight,
 } from '../geometry';
 import { type Column, getColumnLeft } from './columns';
-import { isNextInRow, type Label } from './labels';
+import { isNextInRow, type NumberLabel } from './labels';
 import type { Page } from './page';
 
 /** The horizontal extent of a column, and the frames of the lines in it. */
@@ -43,7 +43,7 @@ function getColumnArea(column: Column, columns: readonly Column[], page: Page): 
 
 /** Returns the label frames in rows from top to bottom, each ordered from left to right. */
 function groupIntoRows(column: Column, page: Page): Frame[][] {
-  const rows: Label[][] = [];
+  const rows: NumberLabel[][] = [];
   for (const label of column) {
     const row = rows.find((labels) =>
       labels.some((previous) => isNextInRow(previous, label, page)),

@@ -1,8 +1,8 @@
-import { isAligned, isIndented, type Label } from './labels';
+import { isAligned, isIndented, type NumberLabel } from './labels';
 import type { Certainty } from './numberingStyles';
 import type { Page } from './page';
 
-type Sequence = { labels: Label[]; score: number };
+type Sequence = { labels: NumberLabel[]; score: number };
 
 /** One consecutive step outweighs an ambiguous label, and two outweigh an unlikely label. */
 const LABEL_SCORES: Record<Certainty, number> = {
@@ -16,7 +16,7 @@ const MAX_NUMBER_STEP = 10;
 const MAX_HEADING_OFFSET_RATIO = 0.4;
 const EMPTY_SEQUENCE: Sequence = { labels: [], score: 0 };
 
-function hasHeadingBetween(upper: Label, lower: Label, page: Page): boolean {
+function hasHeadingBetween(upper: NumberLabel, lower: NumberLabel, page: Page): boolean {
   return page.headings.some(
     ({ left, top }) =>
       top > upper.frame.top &&
@@ -26,11 +26,11 @@ function hasHeadingBetween(upper: Label, lower: Label, page: Page): boolean {
 }
 
 /** Returns whether `next` continues the numbering of `previous`, possibly after a gap. */
-export function isAscending(previous: Label, next: Label): boolean {
+export function isAscending(previous: NumberLabel, next: NumberLabel): boolean {
   return next.number > previous.number && next.number - previous.number <= MAX_NUMBER_STEP;
 }
 
-function scoreStep(previous: Label, next: Label, page: Page): number {
+function scoreStep(previous: NumberLabel, next: NumberLabel, page: Page): number {
   const isConsecutive = next.number === previous.number + 1;
   const isNewSection = hasHeadingBetween(previous, next, page);
   if (!isAligned(previous.frame, next.frame, page)) {
@@ -42,7 +42,11 @@ function scoreStep(previous: Label, next: Label, page: Page): number {
 }
 
 /** Returns the length of the list 1, 2, 3… inside `parent` that `labels` starts with, or 0. */
-function getNestedListLength(parent: Label, labels: readonly Label[], page: Page): number {
+function getNestedListLength(
+  parent: NumberLabel,
+  labels: readonly NumberLabel[],
+  page: Page,
+): number {
   const [first] = labels;
   if (first?.number !== 1 || hasHeadingBetween(parent, first, page)) return 0;
   const endIndex = labels.findIndex(
@@ -54,8 +58,8 @@ function getNestedListLength(parent: Label, labels: readonly Label[], page: Page
   return endIndex === -1 ? labels.length : endIndex;
 }
 
-function excludeNestedLists(labels: readonly Label[], page: Page): Label[] {
-  const nestedLabels = new Set<Label>();
+function excludeNestedLists(labels: readonly NumberLabel[], page: Page): NumberLabel[] {
+  const nestedLabels = new Set<NumberLabel>();
   const plausibleLabels = labels.filter((label) => label.certainty !== 'unlikely');
   plausibleLabels.forEach((parent, index) => {
     if (parent.certainty !== 'certain' || nestedLabels.has(parent)) return;
@@ -66,7 +70,7 @@ function excludeNestedLists(labels: readonly Label[], page: Page): Label[] {
   return labels.filter((label) => !nestedLabels.has(label));
 }
 
-function extendSequence({ labels, score }: Sequence, label: Label, page: Page): Sequence {
+function extendSequence({ labels, score }: Sequence, label: NumberLabel, page: Page): Sequence {
   const previous = labels.at(-1);
   const stepScore = previous ? scoreStep(previous, label, page) : 0;
   return { labels: [...labels, label], score: score + stepScore + LABEL_SCORES[label.certainty] };
@@ -80,7 +84,7 @@ function getBestSequence(sequences: readonly Sequence[]): Sequence {
  * Returns the subsequence of `labels` (one margin, top to bottom) that is the most plausible
  * problem numbering. Dynamic programming keeps the best sequence that ends at each label.
  */
-export function selectSequence(labels: readonly Label[], page: Page): Label[] {
+export function selectSequence(labels: readonly NumberLabel[], page: Page): NumberLabel[] {
   const sequences = [EMPTY_SEQUENCE];
   for (const label of excludeNestedLists(labels, page)) {
     sequences.push(getBestSequence(sequences.map((prefix) => extendSequence(prefix, label, page))));

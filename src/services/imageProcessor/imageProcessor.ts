@@ -1,5 +1,5 @@
 import type { PhotoAsset, PhotoCrop } from '../../domain/capture/capture';
-import type { Pixels } from '../../domain/handwritingDetection';
+import type { Pixels } from '../../domain/handwriting/handwritingDetection';
 import type { ImageFile } from '../../domain/images';
 
 /**

@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
 
-import type { Pixels } from '../../domain/handwritingDetection';
+import type { Pixels } from '../../domain/handwriting/handwritingDetection';
 
 const FLATTENED_JPEG_QUALITY = 95;
 

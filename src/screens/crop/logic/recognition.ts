@@ -10,7 +10,7 @@ import { denormalizeFrame, type Frame, normalizeFrame } from '../../../domain/ge
 import {
   detectHandwritingRegions,
   HANDWRITING_DETECTION_LONG_EDGE,
-} from '../../../domain/handwritingDetection';
+} from '../../../domain/handwriting/handwritingDetection';
 import { type ImageFile, MAX_LONG_EDGE_PIXELS } from '../../../domain/images';
 import { detectProblemRegions } from '../../../domain/pageSegmentation';
 import type { Services } from '../../../services/services';

@@ -1,5 +1,5 @@
-import { convertFormulasToPlainText } from '../../../domain/formulaPlainText';
 import type { Frame, Point, Size } from '../../../domain/geometry';
+import { convertFormulasToPlainText } from '../../../domain/tex/formulaPlainText';
 import type { WeakPoint } from '../../../domain/weakness';
 import { typography } from '../../../styles/theme';
 

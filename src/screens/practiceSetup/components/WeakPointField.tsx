@@ -10,7 +10,7 @@ import type { ChoiceProps } from '../../../components/controls/ChoiceChips';
 import Field from '../../../components/controls/Field';
 import Text from '../../../components/Text';
 import { listKnowledgePoints } from '../../../database/insights/weakPoints';
-import { convertFormulasToPlainText } from '../../../domain/formulaPlainText';
+import { convertFormulasToPlainText } from '../../../domain/tex/formulaPlainText';
 import FilterField from './FilterField';
 
 const MAX_WEAK_POINTS = 10;

@@ -1,5 +1,5 @@
 import { fitSize, type Frame, type Size } from '../../../../domain/geometry';
-import type { FormulaRenderer } from '../../../../lib/renderFormula';
+import type { FormulaRenderer } from '../../../../lib/formula/renderFormula';
 import { getStoredImageFile } from '../../../../services/storedImages';
 import { EXCLUDED_PHOTO_TEXT, UNSYNCED_PHOTO_TEXT } from '../documentText';
 import { type Entry, type EntryPart, getEntryPart } from '../entries';

@@ -1,6 +1,6 @@
 import { buildParagraphs, type Paragraph } from '../../../../components/formula/formulaLayout';
 import { parseSourceSegments } from '../../../../domain/formulas';
-import type { FormulaRenderer } from '../../../../lib/renderFormula';
+import type { FormulaRenderer } from '../../../../lib/formula/renderFormula';
 
 export function escapeHtml(text: string): string {
   return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);

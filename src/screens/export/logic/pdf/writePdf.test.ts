@@ -9,7 +9,7 @@ import {
   runExport,
   UNSYNCED_PHOTO,
 } from '../../../../../test/helpers/export';
-import { renderFormula } from '../../../../lib/renderFormula';
+import { renderFormula } from '../../../../lib/formula/renderFormula';
 
 const MASK = { left: 0.1, top: 0.5, width: 0.8, height: 0.25 };
 const MASK_HTML = '<rect x="0.1" y="0.5" width="0.8" height="0.25"/>';

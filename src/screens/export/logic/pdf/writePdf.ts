@@ -1,4 +1,4 @@
-import { loadFormulaRenderer } from '../../../../lib/renderFormula';
+import { loadFormulaRenderer } from '../../../../lib/formula/renderFormula';
 import type { ExportJob } from '../exportJob';
 import type { PdfLayout } from '../exportRequest';
 import { buildBaseName } from '../fileName';

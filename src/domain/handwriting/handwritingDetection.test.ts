@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 
-import { excludeMaskedLines } from './capture/recognizedText';
-import { fitSize, getArea, intersectFrames } from './geometry';
+import { excludeMaskedLines } from '../capture/recognizedText';
+import { fitSize, getArea, intersectFrames } from '../geometry';
 import { detectHandwritingRegions, HANDWRITING_DETECTION_LONG_EDGE } from './handwritingDetection';
 
 const BLACK = [0.15, 0.15, 0.15];
@@ -24,7 +24,7 @@ const redLine = { text: 'X x = 5', frame: { left: 348, top: 96, width: 93, heigh
 const equationLines = [printedLine, blueLine, redLine];
 
 function loadPixels(fileName, crop) {
-  const bytes = readFileSync(`${__dirname}/../../test/photos/${fileName}`);
+  const bytes = readFileSync(`${__dirname}/../../../test/photos/${fileName}`);
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
   const source = crop ?? { left: 0, top: 0, width: image.width(), height: image.height() };
   const longEdge = HANDWRITING_DETECTION_LONG_EDGE;

@@ -1,4 +1,4 @@
-import type { RecognizedLine } from '../src/domain/capture/recognizedText';
+import type { RecognizedLine } from '../../src/domain/capture/recognizedText';
 
 /** Creates a recognized line that is 20 pixels high. */
 export function createLine(text: string, top: number, left = 50, width = 300): RecognizedLine {

@@ -1,15 +1,11 @@
-import type { RecognizedLine } from './capture/recognizedText';
-import type { Frame } from './geometry';
-import { findClusters } from './handwriting/clusters';
-import { BLUE_INK, createInkMap, markAsPrint, type Pixels, RED_INK } from './handwriting/inkMap';
-import { fitMasks, hasEnoughInk, mergeMasks, padMask } from './handwriting/masks';
-import { erasePrintNoise } from './handwriting/noise';
-import {
-  findPrintedFrames,
-  findTypesetFrames,
-  isLikelyHandwriting,
-} from './handwriting/printDetection';
-import { measureCluster } from './handwriting/shapeFeatures';
+import type { RecognizedLine } from '../capture/recognizedText';
+import type { Frame } from '../geometry';
+import { findClusters } from './clusters';
+import { BLUE_INK, createInkMap, markAsPrint, type Pixels, RED_INK } from './inkMap';
+import { fitMasks, hasEnoughInk, mergeMasks, padMask } from './masks';
+import { erasePrintNoise } from './noise';
+import { findPrintedFrames, findTypesetFrames, isLikelyHandwriting } from './printDetection';
+import { measureCluster } from './shapeFeatures';
 
 export type { Pixels };
 

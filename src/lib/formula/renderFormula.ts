@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { yieldToEventLoop } from './chunks';
+import { yieldToEventLoop } from '../chunks';
 import type { RenderedFormula } from './formulaSvg';
 import type * as MathJax from './mathJax';
 

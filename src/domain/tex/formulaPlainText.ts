@@ -1,4 +1,4 @@
-import { parseFormulaSegments } from './formulas';
+import { parseFormulaSegments } from '../formulas';
 import { operandSymbols, operatorSymbols } from './texSymbols';
 
 /** Returns the next argument of a command, already converted. */
