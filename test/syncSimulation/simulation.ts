@@ -12,7 +12,7 @@ import { createOracle } from './oracle';
 import { createUnreliableStore, type Faults, faultsArbitrary } from './unreliableStore';
 import { selectItem, USER_ACTIONS } from './userActions';
 
-export type Step = {
+type Step = {
   type: string;
   deviceIndex: number;
   targetIndex: number;
