@@ -17,6 +17,8 @@ export type GraphLayout = { nodes: GraphNode[]; edges: [GraphNode, GraphNode][];
 type SimulationNode = Point & { vx?: number; vy?: number; shape: NodeShape; radius: number };
 
 const TICK_COUNT = 120;
+/** Ends a layout whose colliding nodes never come to rest. */
+const MAX_TICK_COUNT = 300;
 /** Ticks per frame multiplied by nodes. Hermes takes about 7 ms for one tick of 150 nodes. */
 const NODE_TICKS_PER_FRAME = 150;
 const FINAL_ALPHA = 0.001;
@@ -33,8 +35,9 @@ export async function computeGraphLayout(
   const simulation = await createSimulation(shapes, edges);
   const ticksPerFrame = Math.ceil(NODE_TICKS_PER_FRAME / points.length);
 
-  // In a dense graph, collisions still separate the nodes after the other forces have decayed.
-  while (simulation.alpha() > FINAL_ALPHA || simulation.nodes().some(isMoving)) {
+  for (let tickCount = 0; tickCount < MAX_TICK_COUNT; tickCount += ticksPerFrame) {
+    // In a dense graph, collisions still separate the nodes after the other forces have decayed.
+    if (simulation.alpha() <= FINAL_ALPHA && !simulation.nodes().some(isMoving)) break;
     await new Promise((resolve) => requestAnimationFrame(resolve));
     if (signal.aborted) return null;
     simulation.tick(ticksPerFrame);
