@@ -186,7 +186,7 @@ describe('the finished screen', () => {
   });
 
   test('offers a practice of the forgotten cards', async () => {
-    await pressFooterButton('Try the 1 you forgot again');
+    await pressFooterButton('Try the one you forgot again');
 
     expect(await screen.findByText('Problem A')).toBeOnTheScreen();
     expect(screen.getByText('1 / 1')).toBeOnTheScreen();

@@ -34,7 +34,7 @@ export default function ReviewSummary({
     .map(({ mistakeId }) => mistakeId);
   const retryButton = forgottenIds.length > 0 && (
     <Button
-      label={`Try the ${forgottenIds.length} you forgot again`}
+      label={`Try the ${forgottenIds.length === 1 ? 'one' : forgottenIds.length} you forgot again`}
       variant="secondary"
       onPress={() => navigation.replace('PracticeSession', { mistakeIds: forgottenIds })}
     />
