@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/lib/createEmitter';
 import {
   type Billing,
   NO_ENTITLEMENT,
@@ -8,9 +9,8 @@ import type { Clock } from '../../src/services/clock/clock';
 import type { DevAction, DevSection, DevStorage } from '../devEnvironment';
 import { createFakeSubscription } from './fakeSubscription';
 
-type StoreBehavior = 'working' | 'slow' | 'unreachable' | 'absent' | PurchaseFailure;
+type StoreBehavior = 'working' | 'waiting' | 'unreachable' | 'absent' | PurchaseFailure;
 
-const SLOW_RESPONSE_MS = 5000;
 const OFFERS = {
   monthly: { price: 4.99, displayPrice: '$4.99', displayPricePerMonth: '$4.99' },
   yearly: { price: 29.99, displayPrice: '$29.99', displayPricePerMonth: '$2.50' },
@@ -23,6 +23,7 @@ export function createFakeBilling(
 ): { billing: Billing; sections: DevSection[] } {
   const subscription = createFakeSubscription(storage, clock);
   let behavior: StoreBehavior = 'working';
+  const behaviorChanges = createEmitter();
 
   function requireReachableStore(): void {
     if (behavior === 'unreachable') throw new Error('The fake store is set to unreachable');
@@ -34,9 +35,7 @@ export function createFakeBilling(
     },
     async getOffers() {
       requireReachableStore();
-      if (behavior === 'slow') {
-        await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
-      }
+      if (behavior === 'waiting') await new Promise<void>(behaviorChanges.subscribe);
       return OFFERS;
     },
     getStatus: async () => (behavior === 'absent' ? NO_ENTITLEMENT : subscription.getEntitlement()),
@@ -58,7 +57,10 @@ export function createFakeBilling(
   const storeSection: DevSection = {
     title: 'Store',
     getStatus: () => behavior,
-    actions: createBehaviorActions((nextBehavior) => void (behavior = nextBehavior)),
+    actions: createBehaviorActions((nextBehavior) => {
+      behavior = nextBehavior;
+      behaviorChanges.emit();
+    }),
   };
 
   return { billing, sections: [subscription.section, storeSection] };
@@ -74,7 +76,7 @@ function createBehaviorActions(setBehavior: (behavior: StoreBehavior) => void): 
     createAction('Cancel purchases', 'canceled'),
     createAction('Fail purchases', 'failed'),
     createAction('Defer purchases', 'pending'),
-    createAction('Slow prices', 'slow'),
+    createAction('Prices wait', 'waiting'),
     createAction('Store unreachable', 'unreachable'),
     { ...createAction('No store (Android)', 'absent'), restartsApp: true },
   ];

@@ -18,9 +18,10 @@ export const PLUS_SCENARIOS: Scenario[] = [
       await openTab(page, 'Settings');
       await pressButton(page, 'Buy');
       await reportState('store-error', 'The App Store isn’t available');
-      await runDevAction(page, 'Slow prices');
+      await runDevAction(page, 'Prices wait');
       await pressButton(page, 'Try again');
       await reportState('loading', 'Loading prices');
+      await runDevAction(page, 'Grant purchases');
       await reportState('plans', /^Buy yearly/);
       await runDevAction(page, 'Fail purchases');
       await pressButton(page, /^Buy yearly/);
