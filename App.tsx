@@ -11,27 +11,30 @@ import AppNavigation from './src/navigation/AppNavigation';
 import LockGate from './src/screens/lock/LockGate';
 import RecoveryScreen from './src/screens/recovery/RecoveryScreen';
 import type { Services } from './src/services/services';
+import SystemColorsProvider from './src/styles/SystemColorsProvider';
 
 export default function App({ services }: { services: Services }): ReactElement {
   const boundaryProps = { fallback: RecoveryScreen, onError: services.crashReporter.reportError };
 
   return (
-    <PlatformProviders services={services}>
-      <ErrorBoundary {...boundaryProps}>
-        <DataProviders>
-          <AccountMonitor />
-          <StoreMonitor />
-          <ReminderMonitor />
-          <SyncProvider>
-            <LockGate>
-              {/* An error in a screen must not stop sync or open the database a second time. */}
-              <ErrorBoundary {...boundaryProps}>
-                <AppNavigation />
-              </ErrorBoundary>
-            </LockGate>
-          </SyncProvider>
-        </DataProviders>
-      </ErrorBoundary>
-    </PlatformProviders>
+    <SystemColorsProvider>
+      <PlatformProviders services={services}>
+        <ErrorBoundary {...boundaryProps}>
+          <DataProviders>
+            <AccountMonitor />
+            <StoreMonitor />
+            <ReminderMonitor />
+            <SyncProvider>
+              <LockGate>
+                {/* An error in a screen must not stop sync or open the database a second time. */}
+                <ErrorBoundary {...boundaryProps}>
+                  <AppNavigation />
+                </ErrorBoundary>
+              </LockGate>
+            </SyncProvider>
+          </DataProviders>
+        </ErrorBoundary>
+      </PlatformProviders>
+    </SystemColorsProvider>
   );
 }

@@ -11,7 +11,7 @@ import Screen from '../src/components/layout/Screen';
 import ScreenBody from '../src/components/layout/ScreenBody';
 import SheetHost from '../src/components/sheets/SheetHost';
 import type { Colors } from '../src/styles/theme';
-import { ColorsOverrideContext } from '../src/styles/useColors';
+import { ColorsContext } from '../src/styles/useColors';
 
 /** The due dates in stories are relative to this date. */
 const TODAY = '2026-03-10';
@@ -34,7 +34,7 @@ export default function StoryScreen({ colors, children }: StoryScreenProps): Rea
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ColorsOverrideContext value={colors}>
+          <ColorsContext value={colors}>
             <NavigationContainer>
               <SheetHost>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -42,7 +42,7 @@ export default function StoryScreen({ colors, children }: StoryScreenProps): Rea
                 </Stack.Navigator>
               </SheetHost>
             </NavigationContainer>
-          </ColorsOverrideContext>
+          </ColorsContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

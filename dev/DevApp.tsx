@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import App from '../App';
+import SystemColorsProvider from '../src/styles/SystemColorsProvider';
 import type { DevAction, DevEnvironment } from './devEnvironment';
 import DevLayout from './panel/DevLayout';
 import DevPanel from './panel/DevPanel';
@@ -26,17 +27,19 @@ export default function DevApp({
   }
 
   return (
-    <DevLayout
-      panel={
-        <DevPanel
-          sections={sections}
-          isBusy={runningAction !== null}
-          errorMessage={errorMessage}
-          onAction={handleAction}
-        />
-      }
-    >
-      {runningAction?.restartsApp ? null : app}
-    </DevLayout>
+    <SystemColorsProvider>
+      <DevLayout
+        panel={
+          <DevPanel
+            sections={sections}
+            isBusy={runningAction !== null}
+            errorMessage={errorMessage}
+            onAction={handleAction}
+          />
+        }
+      >
+        {runningAction?.restartsApp ? null : app}
+      </DevLayout>
+    </SystemColorsProvider>
   );
 }

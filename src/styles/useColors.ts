@@ -1,12 +1,10 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
-import { type Colors, darkColors, lightColors } from './theme';
+import { type Colors, lightColors } from './theme';
 
-/** Overrides the system appearance for a subtree, such as the always dark camera screens. */
-export const ColorsOverrideContext = createContext<Colors | null>(null);
+/** `SystemColorsProvider` sets it, and a subtree such as the camera screen can override it. */
+export const ColorsContext = createContext(lightColors);
 
 export function useColors(): Colors {
-  const systemColors = useColorScheme() === 'dark' ? darkColors : lightColors;
-  return use(ColorsOverrideContext) ?? systemColors;
+  return use(ColorsContext);
 }

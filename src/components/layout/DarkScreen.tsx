@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 
 import { darkColors } from '../../styles/theme';
-import { ColorsOverrideContext } from '../../styles/useColors';
+import { ColorsContext } from '../../styles/useColors';
 import Screen from './Screen';
 
 /** A `Screen` that is dark in both appearances, for working on a photo. */
@@ -11,9 +11,9 @@ export default function DarkScreen({ children }: { children: ReactNode }): React
   const isFocused = useIsFocused();
 
   return (
-    <ColorsOverrideContext value={darkColors}>
+    <ColorsContext value={darkColors}>
       {isFocused && <StatusBar style="light" />}
       <Screen>{children}</Screen>
-    </ColorsOverrideContext>
+    </ColorsContext>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Frame } from '../../domain/geometry';
 import { lightColors } from '../../styles/theme';
-import { ColorsOverrideContext } from '../../styles/useColors';
+import { ColorsContext } from '../../styles/useColors';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import { useLayoutSize } from '../layout/useLayoutSize';
@@ -31,14 +31,14 @@ export default function PhotoMask({ frame, caption }: PhotoMaskProps): ReactElem
       onLayout={handleLayout}
       style={[styles.mask, getFramePosition(frame)]}
     >
-      <ColorsOverrideContext value={lightColors}>
+      <ColorsContext value={lightColors}>
         {hasIcon && <Icon icon={EyeOff} size={15} color="accent" />}
         {hasCaption && (
           <Text variant="badge" color="accent" allowFontScaling={false}>
             {caption}
           </Text>
         )}
-      </ColorsOverrideContext>
+      </ColorsContext>
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsContentHidden } from '../../app/lock/contentHiddenContext';
 import { useToastStore } from '../../app/toasts/toastStore';
 import { darkColors, sizes, spacing } from '../../styles/theme';
-import { ColorsOverrideContext } from '../../styles/useColors';
+import { ColorsContext } from '../../styles/useColors';
 import { useVisibleSheetCount } from '../sheets/useModalBehavior';
 import { useFooterOffset, useToastStackHeight } from './toastLayout';
 import ToastView from './ToastView';
@@ -29,11 +29,11 @@ export default function ToastHost(): ReactElement | null {
       onLayout={({ nativeEvent }) => useToastStackHeight.setState(nativeEvent.layout.height)}
       style={[styles.stack, position]}
     >
-      <ColorsOverrideContext value={darkColors}>
+      <ColorsContext value={darkColors}>
         {toasts.map((toast) => (
           <ToastView key={toast.id} toast={toast} />
         ))}
-      </ColorsOverrideContext>
+      </ColorsContext>
     </View>
   );
 }

@@ -2,16 +2,16 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
 import { darkColors } from '../../styles/theme';
-import { ColorsOverrideContext } from '../../styles/useColors';
+import { ColorsContext } from '../../styles/useColors';
 import ToastView from './ToastView';
 
 const meta = {
   component: ToastView,
   decorators: [
     (Story) => (
-      <ColorsOverrideContext value={darkColors}>
+      <ColorsContext value={darkColors}>
         <Story />
-      </ColorsOverrideContext>
+      </ColorsContext>
     ),
   ],
 } satisfies Meta<typeof ToastView>;

@@ -9,7 +9,7 @@ import Text from '../../../components/Text';
 import type { CountedLabel } from '../../../database/labels/labelQueries';
 import { formatNumber } from '../../../lib/format';
 import { lightColors, radii, spacing } from '../../../styles/theme';
-import { ColorsOverrideContext } from '../../../styles/useColors';
+import { ColorsContext } from '../../../styles/useColors';
 import { useIsLargeText } from '../../../styles/useIsLargeText';
 import { describeSubjectCounts, sumMistakeCounts } from '../logic/subjectCounts';
 import AccentGradient from './AccentGradient';
@@ -23,7 +23,7 @@ export default function DueCard({ dueSubjects, selectedSubject }: DueCardProps):
   const dueCount = selectedSubject?.mistakeCount ?? sumMistakeCounts(dueSubjects);
 
   return (
-    <ColorsOverrideContext value={lightColors}>
+    <ColorsContext value={lightColors}>
       <View style={styles.card}>
         <AccentGradient />
         <Row>
@@ -50,7 +50,7 @@ export default function DueCard({ dueSubjects, selectedSubject }: DueCardProps):
           onPress={() => navigation.navigate('ReviewSession', { subjectId: selectedSubject?.id })}
         />
       </View>
-    </ColorsOverrideContext>
+    </ColorsContext>
   );
 }
 
